@@ -1,0 +1,127 @@
+import { z } from 'zod';
+import {
+  changePasswordSchema,
+  deleteAccountSchema,
+  forgotPasswordSchema,
+  refreshSchema,
+  resetPasswordSchema,
+  signInSchema,
+  signUpSchema,
+  tokenPairSchema,
+} from '../auth';
+import { doneSchema, idSchema } from '../common';
+import { accountSchema, profileInputSchema, profileSchema } from '../profile';
+import type { Route } from '../route';
+
+export const accountRoutes = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Answers 200 while the database does',
+    access: 'public',
+    reply: doneSchema,
+  },
+  signUp: {
+    method: 'POST',
+    path: '/auth/signup',
+    summary: 'Create an account',
+    access: 'public',
+    body: signUpSchema,
+    reply: tokenPairSchema,
+    creates: true,
+  },
+  signIn: {
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Sign in',
+    access: 'public',
+    body: signInSchema,
+    reply: tokenPairSchema,
+  },
+  refresh: {
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Trade a refresh token for a new pair',
+    access: 'public',
+    body: refreshSchema,
+    reply: tokenPairSchema,
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/logout',
+    summary: "Revoke this device's tokens",
+    access: 'public',
+    body: refreshSchema,
+    reply: doneSchema,
+  },
+  forgotPassword: {
+    method: 'POST',
+    path: '/auth/forgot-password',
+    summary: 'Mail a reset code, if the address has an account',
+    access: 'public',
+    body: forgotPasswordSchema,
+    reply: doneSchema,
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/reset-password',
+    summary: 'Set a new password with a mailed code, and sign other devices out',
+    access: 'public',
+    body: resetPasswordSchema,
+    reply: tokenPairSchema,
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/auth/change-password',
+    summary: 'Change the password, and sign other devices out',
+    body: changePasswordSchema,
+    reply: doneSchema,
+  },
+  readAccount: { method: 'GET', path: '/account', summary: 'Who is signed in', reply: accountSchema },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/account',
+    summary: 'Delete the account with all its data and files',
+    body: deleteAccountSchema,
+    reply: doneSchema,
+  },
+  requestArchive: {
+    method: 'POST',
+    path: '/account/archive',
+    summary: "Get a signed address for the archive of one's data",
+    reply: z.object({ path: z.string() }),
+  },
+  downloadArchive: {
+    method: 'GET',
+    path: '/account/archive',
+    summary: "Download all of one's data as a ZIP file",
+    access: 'signed',
+  },
+  readProfile: { method: 'GET', path: '/profile', summary: 'Read the profile', reply: profileSchema },
+  saveProfile: {
+    method: 'PUT',
+    path: '/profile',
+    summary: 'Set up or edit the profile',
+    body: profileInputSchema,
+    reply: profileSchema,
+  },
+  uploadPhoto: {
+    method: 'POST',
+    path: '/profile/photo',
+    summary: 'Replace the profile photo',
+    form: z.object({}),
+    reply: profileSchema,
+  },
+  readMedia: {
+    method: 'GET',
+    path: '/media/:scope/:ownerId/:folder/:file',
+    summary: 'Download a photo, logo or clip',
+    access: 'signed',
+    params: z.object({
+      scope: z.enum(['users', 'clubs']),
+      ownerId: idSchema,
+      folder: z.string().regex(/^[\w-]+$/),
+      file: z.string().regex(/^[\w-]+\.\w+$/),
+    }),
+  },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,126 @@
+import { z } from 'zod';
+import {
+  clubInputSchema,
+  clubSchema,
+  joinSchema,
+  memberParamsSchema,
+  memberQuerySchema,
+  memberSchema,
+  roleChangeSchema,
+} from '../club';
+import { doneSchema, idParamsSchema } from '../common';
+import { liveSessionInputSchema, liveSessionSchema } from '../live';
+import type { Route } from '../route';
+
+export const clubRoutes = {
+  createClub: {
+    method: 'POST',
+    path: '/clubs',
+    summary: 'Create a club and become its admin',
+    body: clubInputSchema,
+    reply: clubSchema,
+    creates: true,
+  },
+  previewClub: {
+    method: 'POST',
+    path: '/clubs/preview',
+    summary: 'Learn which club a code opens, before joining',
+    body: joinSchema,
+    reply: clubSchema.pick({ name: true }),
+  },
+  joinClub: {
+    method: 'POST',
+    path: '/clubs/join',
+    summary: 'Join a club as a member',
+    body: joinSchema,
+    reply: clubSchema,
+  },
+  leaveClub: {
+    method: 'POST',
+    path: '/clubs/leave',
+    summary: 'Leave the club; the last to leave closes it',
+    reply: doneSchema,
+  },
+  readClub: {
+    method: 'GET',
+    path: '/clubs/:id',
+    summary: "Read one's own club",
+    params: idParamsSchema,
+    reply: clubSchema,
+  },
+  renameClub: {
+    method: 'PATCH',
+    path: '/clubs/:id',
+    summary: 'Rename the club',
+    params: idParamsSchema,
+    body: clubInputSchema,
+    reply: clubSchema,
+  },
+  renewJoinCode: {
+    method: 'POST',
+    path: '/clubs/:id/code',
+    summary: 'Replace the join code',
+    params: idParamsSchema,
+    reply: clubSchema,
+  },
+  uploadLogo: {
+    method: 'POST',
+    path: '/clubs/:id/logo',
+    summary: 'Replace the logo',
+    params: idParamsSchema,
+    form: z.object({}),
+    reply: clubSchema,
+  },
+  listMembers: {
+    method: 'GET',
+    path: '/clubs/:id/members',
+    summary: "List members with their last workout and this week's minutes",
+    params: idParamsSchema,
+    query: memberQuerySchema,
+    reply: z.object({ members: z.array(memberSchema) }),
+  },
+  readMember: {
+    method: 'GET',
+    path: '/clubs/:id/members/:userId',
+    summary: 'Read one member',
+    params: memberParamsSchema,
+    query: memberQuerySchema,
+    reply: memberSchema,
+  },
+  changeRole: {
+    method: 'PATCH',
+    path: '/clubs/:id/members/:userId',
+    summary: "Change someone's role",
+    params: memberParamsSchema,
+    body: roleChangeSchema,
+    reply: doneSchema,
+  },
+  removeMember: {
+    method: 'DELETE',
+    path: '/clubs/:id/members/:userId',
+    summary: 'Remove someone from the club',
+    params: memberParamsSchema,
+    reply: doneSchema,
+  },
+  listLiveSessions: {
+    method: 'GET',
+    path: '/live-sessions',
+    summary: "List the open sessions of one's club",
+    reply: z.object({ sessions: z.array(liveSessionSchema) }),
+  },
+  startLiveSession: {
+    method: 'POST',
+    path: '/live-sessions',
+    summary: 'Start a live session',
+    body: liveSessionInputSchema.nullish(),
+    reply: liveSessionSchema,
+    creates: true,
+  },
+  endLiveSession: {
+    method: 'POST',
+    path: '/live-sessions/:id/end',
+    summary: 'End a live session',
+    params: idParamsSchema,
+    reply: liveSessionSchema,
+  },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,49 @@
+import type { HrSample, Pause } from './contracts/workout';
+import { SAMPLE_HOLD_MS } from './heartRate';
+import { nextPauseStart } from './pauses';
+import { countLeading } from './sorted';
+
+export interface HeartCurve {
+  pauses: readonly Pause[];
+  hr_samples: readonly HrSample[];
+}
+
+/** The moment at which a sample stops counting if no other follows it. */
+export const holdEnd = (sample: HrSample, pauses: readonly Pause[]) =>
+  Math.min(sample.t_ms + SAMPLE_HOLD_MS, nextPauseStart(pauses, sample.t_ms));
+
+/** The reading that counted at that moment, or null in a gap or a pause. */
+export function readingAt({ pauses, hr_samples }: HeartCurve, t_ms: number): number | null {
+  const sample = hr_samples[countLeading(hr_samples, (earlier) => earlier.t_ms <= t_ms) - 1];
+  return sample && t_ms < holdEnd(sample, pauses) ? sample.bpm : null;
+}
+
+/**
+ * The curve as unbroken lines, for a chart in which `stepMs` is too short to see. Of each step it
+ * keeps the lowest and the highest reading, so no peak is lost, and each line keeps its ends.
+ */
+export function thinCurve({ pauses, hr_samples }: HeartCurve, stepMs: number): HrSample[][] {
+  const lines: HrSample[][] = [];
+  let line: HrSample[] = [];
+  let low: HrSample | undefined;
+  let high: HrSample | undefined;
+  const keep = (sample: HrSample) => line.at(-1) !== sample && line.push(sample);
+
+  hr_samples.forEach((sample, index) => {
+    if (line.length === 0) keep(sample);
+    if (!low || sample.bpm < low.bpm) low = sample;
+    if (!high || sample.bpm > high.bpm) high = sample;
+
+    const next = hr_samples[index + 1];
+    const endsLine = !next || next.t_ms - holdEnd(sample, pauses) > stepMs / 2;
+    if (!endsLine && Math.floor(next.t_ms / stepMs) === Math.floor(sample.t_ms / stepMs)) return;
+    (low.t_ms < high.t_ms ? [low, high] : [high, low]).forEach(keep);
+    low = high = undefined;
+    if (endsLine) {
+      keep(sample);
+      lines.push(line);
+      line = [];
+    }
+  });
+  return lines;
+}
