@@ -1,0 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Storage } from '../storage';
+
+export const asyncStorage: Storage = {
+  keys: () => AsyncStorage.getAllKeys(),
+  read: async (keys) => (await AsyncStorage.multiGet(keys)).map(([, value]) => value ?? null),
+  write: (key, value) => AsyncStorage.setItem(key, value),
+  remove: (keys) => AsyncStorage.multiRemove(keys),
+};

@@ -1,0 +1,3 @@
+import { createProcessLocks } from '../locks';
+
+export const locks = createProcessLocks();

@@ -1,0 +1,17 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { Sharing } from '../media';
+
+/** The share sheet takes only local files, and is also where a phone offers to save one. */
+async function download(url: string, fileName: string): Promise<void> {
+  const { uri } = await File.downloadFileAsync(url, new File(Paths.cache, fileName), { idempotent: true });
+  await shareAsync(uri);
+}
+
+export const sharing: Sharing = {
+  download,
+  shareVideo: (uri) =>
+    uri.startsWith('file:')
+      ? shareAsync(uri)
+      : download(uri, `thrum-clip${Paths.extname(new URL(uri).pathname)}`),
+};

@@ -1,0 +1,10 @@
+export interface System {
+  newId(): string;
+  isVisible(): boolean;
+  onVisibilityChange(listener: () => void): () => void;
+  /** Until the returned function is called. */
+  keepScreenOn(): () => void;
+  buzz(): void;
+  /** Absent in a browser, which cannot open its own settings. */
+  openSettings?(page: 'app' | 'bluetooth' | 'location'): void;
+}

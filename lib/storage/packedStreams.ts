@@ -1,0 +1,24 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+import { z } from 'zod';
+import type { Streams } from '@/core/contracts/workout';
+import { packStreams, unpackStreams } from '@/core/packing';
+
+export const toPackedText = (streams: Streams) => fromByteArray(packStreams(streams));
+
+/** Reads what `toPackedText` wrote. */
+export const packedTextSchema = z.string().transform((text, context): Streams => {
+  try {
+    return unpackStreams(toByteArray(text));
+  } catch {
+    context.addIssue('The samples are damaged');
+    return z.NEVER;
+  }
+});
+
+export function joinStreams(parts: readonly Streams[]): Streams {
+  return {
+    pauses: parts.flatMap((part) => part.pauses),
+    hr_samples: parts.flatMap((part) => part.hr_samples),
+    gps_points: parts.flatMap((part) => part.gps_points),
+  };
+}
