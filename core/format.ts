@@ -28,3 +28,9 @@ export function formatPace(seconds: number, metres: number): string {
 }
 
 export const formatCount = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** A difference with its sign: +2:10, −3, or 0. */
+export function formatChange(difference: number, formatSize: (size: number) => string = String): string {
+  const size = formatSize(Math.abs(difference));
+  return size === formatSize(0) ? size : `${difference > 0 ? '+' : '−'}${size}`;
+}

@@ -1,5 +1,6 @@
-import { isWithin, type DateRange } from './calendar';
+import { daysIn, isWithin, type DateRange } from './calendar';
 import type { Workout } from './contracts/workout';
+import { formatCount, formatSpan } from './format';
 import { workoutDate } from './time';
 
 interface Share {
@@ -47,3 +48,12 @@ export function reportsFor(
     ...reportOf(workouts.filter((_, index) => isWithin(dates[index]!, range))),
   }));
 }
+
+export const dailyReports = (workouts: readonly Workout[], range: DateRange) =>
+  reportsFor(
+    workouts,
+    daysIn(range).map((date) => ({ from: date, to: date })),
+  );
+
+export const describeReport = ({ count, duration_s }: Share) =>
+  `${formatCount(count, 'workout')} · ${formatSpan(duration_s)}`;

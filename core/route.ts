@@ -4,6 +4,7 @@ import { SECOND_MS } from './time';
 import { Track, type RoutePoint } from './track';
 
 const PRIVATE_RADIUS_M = 200;
+const DRAWN_POINTS = 600;
 const PACE_WINDOW_MS = 30_000;
 /** Without a step for this long, the member is standing and has no pace. */
 const STANDSTILL_MS = 15_000;
@@ -31,9 +32,9 @@ export function recentStretch(
   return { seconds: (last.t_ms - first.t_ms) / SECOND_MS, metres: last.distance_m - first.distance_m };
 }
 
-/** The route's unbroken lines, thinned to about `maxPoints` in all. Each keeps its two ends. */
-export function routeLines(route: readonly RoutePoint[], maxPoints: number): RoutePoint[][] {
-  const stride = Math.ceil(route.length / maxPoints);
+/** The route's unbroken lines, thinned for drawing. Each keeps its two ends. */
+export function routeLines(route: readonly RoutePoint[]): RoutePoint[][] {
+  const stride = Math.ceil(route.length / DRAWN_POINTS);
   const lines: RoutePoint[][] = [];
   route.forEach((point, index) => {
     const endsLine = route[index + 1]?.startsLine ?? true;

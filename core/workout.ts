@@ -1,5 +1,7 @@
 import type { LiveSession } from './contracts/live';
 import type { Streams, Totals, Workout, WorkoutUpload } from './contracts/workout';
+import { LIMITS } from './limits';
+import { Refusal } from './refusal';
 import { tidyStreams } from './streams';
 import { Tally } from './tally';
 import { elapsedMsOf, MINUTE_MS, toInstant, workoutDate } from './time';
@@ -85,4 +87,9 @@ export function newestFirst<Item extends Workout>(workouts: readonly Item[]): It
     .map((workout) => ({ workout, position: journalPosition(workout) }))
     .sort((a, b) => (a.position < b.position ? 1 : -1))
     .map(({ workout }) => workout);
+}
+
+export function requireClipCount(count: number): void {
+  if (count > LIMITS.clipsPerWorkout)
+    throw new Refusal(409, `A workout can have at most ${LIMITS.clipsPerWorkout} clips`);
 }

@@ -29,4 +29,11 @@ export const ZONE_COLOURS: Record<Zone, { fill: string; text: string }> = {
   5: { fill: '#dc2626', text: '#ffffff' },
 };
 
-export const NO_ZONE_COLOURS = { fill: '#27272a', text: '#ffffff' };
+const NO_ZONE = { fill: '#27272a', text: '#ffffff', words: 'No signal' };
+
+/** How a reading is shown: its zone's colours, with the zone in words since colour never stands alone. */
+export function zoneLook(zone: Zone | null) {
+  return zone ? { ...ZONE_COLOURS[zone], words: `Z${zone} · ${ZONE_NAMES[zone]}` } : NO_ZONE;
+}
+
+export const zoneOrNull = (bpm: number | null, maxHr: number) => (bpm === null ? null : zoneOf(bpm, maxHr));

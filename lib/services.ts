@@ -3,6 +3,7 @@ import { createAccountData, type AccountData } from './account/accountData';
 import { createSession } from './account/session';
 import { createApiCall } from './api/client';
 import type { Devices } from './devices';
+import { ignore } from './ignore';
 import { createPreferences } from './preferences';
 import { createPulse } from './pulse';
 import { broadcastClubWorkouts } from './recording/broadcast';
@@ -57,6 +58,7 @@ export function createServices(devices: Devices) {
   session.store.subscribe(({ account }) => {
     if (account?.id === signedIn?.data.accountId) return;
     signedIn?.stops.forEach((stop) => stop());
+    if (signedIn) devices.reminders.set(null).catch(ignore);
     signedIn = account ? { data: dataOf(account.id), stops: [] } : undefined;
     if (!signedIn) return;
     void finishOthersRecording();

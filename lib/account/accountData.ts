@@ -8,6 +8,7 @@ import { createTestHistory } from '../fitness/testHistory';
 import { ignore } from '../ignore';
 import { createJournal } from '../journal/journal';
 import { createReplica } from '../journal/replica';
+import { createMemberSources } from '../journal/source';
 import type { Pulse } from '../pulse';
 import { createSignal } from '../signal';
 import type { Records } from '../storage/records';
@@ -54,6 +55,8 @@ export function createAccountData(
     records,
     outbox,
     journal,
+    /** A member's workouts, for their trainers. */
+    journalOf: createMemberSources(call),
     tests,
     sync: { store, run: syncer.run, retryAll: syncer.retryAll },
     /** Workouts, tests or waiting items have changed. */

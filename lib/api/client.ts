@@ -38,7 +38,7 @@ function toFormData(parts: NonNullable<Extras['form']>): FormData {
   return form;
 }
 
-export function createApiCall(network: Network): ApiCall {
+export function createApiCall(network: Pick<Network, 'origin' | 'transport'>): ApiCall {
   const http = create({
     baseURL: network.origin + API_PREFIX,
     adapter: network.transport,

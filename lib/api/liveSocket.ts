@@ -15,6 +15,9 @@ const RETRY = { firstMs: 1000, longestMs: 15_000 };
 /** The pulse beats about once a second, and may come a little early for a tick. */
 const TICK_SLACK_MS = 100;
 
+export const liveSocketUrl = (origin: string, sessionId: string) =>
+  `${origin.replace(/^http/, 'ws')}${API_PREFIX}/live/${encodeURIComponent(sessionId)}`;
+
 interface Parts {
   network: Network;
   pulse: Pulse;
@@ -31,7 +34,7 @@ export function followSession(
   sessionId: string,
   readEffort?: () => Effort,
 ): () => void {
-  const url = `${network.origin.replace(/^http/, 'ws')}${API_PREFIX}/live/${encodeURIComponent(sessionId)}`;
+  const url = liveSocketUrl(network.origin, sessionId);
   let attempt: { socket?: Socket; isOpen?: boolean } | null = null;
   let expiredToken: string | null = null;
   let failures = 0;

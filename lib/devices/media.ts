@@ -31,6 +31,8 @@ export interface ClipFiles {
 }
 
 export interface Sharing {
+  /** A browser without a share sheet puts the text on the clipboard. */
+  shareText(text: string): Promise<'shared' | 'copied'>;
   /** Opens the share sheet for a video on the device or on the server. */
   shareVideo(uri: string): Promise<void>;
   /** Lets the member keep a file from the server. */

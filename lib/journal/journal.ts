@@ -50,8 +50,9 @@ export function createJournal(replica: Replica, outbox: Outbox, call: ApiCall, s
     summary: async (id) => (await read([id], await outbox.items()))[0] ?? null,
 
     async streams(id) {
+      const isUnsynced = (await outbox.items()).some((item) => item.id === id);
       const kept = await replica.samples.read(id);
-      if (kept.isWhole || !(await replica.has(id))) return kept.streams;
+      if (kept.isWhole || isUnsynced) return kept.streams;
       const detail = await fetchDetail(call, id);
       replica.samples.cache(id, detail).catch(ignore);
       return detail;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Streams } from '@/core/contracts/workout';
 import type { Clock } from '../devices/clock';
 import { joinStreams, packedTextSchema, toPackedText } from '../storage/packedStreams';
-import type { Records } from '../storage/records';
+import { numberedKeys, type Records } from '../storage/records';
 
 /** About an hour: far below the 2 MB that Android can read back as one row. */
 const SAMPLES_PER_CHUNK = 4000;
@@ -88,7 +88,7 @@ export function createSampleShelf(account: Records, clock: Clock) {
     /** All chunks that can be read, and whether those are all. */
     async read(id: string): Promise<{ streams: Streams; isWhole: boolean }> {
       const own = samples.within(id);
-      const keys = (await own.keys()).sort((a, b) => Number(a) - Number(b));
+      const keys = numberedKeys(await own.keys());
       const chunks = (await own.readMany(keys, chunkSchema)).filter((chunk) => chunk !== undefined);
       return {
         streams: joinStreams(chunks.map((chunk) => chunk.streams)),

@@ -16,19 +16,16 @@ export interface WorkoutSource {
 export const fetchDetail = (call: ApiCall, id: string) =>
   call(ROUTES.readWorkout, { params: { id }, timeoutMs: MINUTE_MS });
 
-export function memberSource(call: ApiCall, user_id: string): WorkoutSource {
+export function createMemberSources(call: ApiCall): (memberId: string) => WorkoutSource {
   // A screen asks for summary and streams together, and one request has both.
   const underWay = new Map<string, ReturnType<typeof fetchDetail>>();
   function detail(id: string) {
-    if (!underWay.has(id))
-      underWay.set(
-        id,
-        fetchDetail(call, id).finally(() => underWay.delete(id)),
-      );
-    return underWay.get(id)!;
+    const request = underWay.get(id) ?? fetchDetail(call, id).finally(() => underWay.delete(id));
+    underWay.set(id, request);
+    return request;
   }
 
-  return {
+  return (user_id) => ({
     summary: detail,
     streams: detail,
     async *batches(range) {
@@ -39,7 +36,7 @@ export function memberSource(call: ApiCall, user_id: string): WorkoutSource {
         cursor = page.next_cursor ?? undefined;
       } while (cursor);
     },
-  };
+  });
 }
 
 /** The newest workouts that match, up to a number of them. */

@@ -1,5 +1,5 @@
 import type { Effort } from '@/core/contracts/live';
-import { zoneOf } from '@/core/zones';
+import { zoneOrNull } from '@/core/zones';
 import { isUnderWay, type RecorderState } from '@/stores/recorderStore';
 import { followSession } from '../api/liveSocket';
 import type { Recorder } from './recorder';
@@ -17,7 +17,7 @@ export function broadcastClubWorkouts(
   function readEffort(): Effort {
     const { bpm } = sensor.store.getState();
     const { workout, totals } = recorder.store.getState();
-    const zone = bpm !== null && workout ? zoneOf(bpm, workout.biometrics.max_hr) : null;
+    const zone = workout && zoneOrNull(bpm, workout.biometrics.max_hr);
     return { bpm, zone, effort_points: totals?.effort_points ?? 0 };
   }
 

@@ -3,7 +3,7 @@ import { liveSessionSchema } from '@/core/contracts/live';
 import { biometricsSchema, workoutKindSchema, type Streams } from '@/core/contracts/workout';
 import { MINUTE_MS } from '@/core/time';
 import { joinStreams, packedTextSchema, toPackedText } from '../storage/packedStreams';
-import type { Records } from '../storage/records';
+import { numberedKeys, type Records } from '../storage/records';
 
 const HEAD_KEY = 'head';
 /** Only the newest page is ever rewritten, so a save costs the same in any hour. */
@@ -58,15 +58,15 @@ export async function findStoredRecording(logs: Records): Promise<StoredRecordin
       await eraseLog(records);
       continue;
     }
-    const numbers = (await records.keys())
-      .map(Number)
-      .filter(Number.isInteger)
-      .sort((a, b) => a - b);
-    const pages = (await records.readMany(numbers.map(String), pageSchema)).filter(
-      (page) => page !== undefined,
-    );
+    const pageKeys = numberedKeys(await records.keys());
+    const pages = (await records.readMany(pageKeys, pageSchema)).filter((page) => page !== undefined);
     const streams = joinStreams(pages.map((page) => page.streams));
-    found.push({ head, position: pages.at(-1)?.position, streams, nextPage: (numbers.at(-1) ?? -1) + 1 });
+    found.push({
+      head,
+      position: pages.at(-1)?.position,
+      streams,
+      nextPage: Number(pageKeys.at(-1) ?? -1) + 1,
+    });
   }
   return found.sort((a, b) => (a.head.started_at < b.head.started_at ? -1 : 1))[0] ?? null;
 }

@@ -150,7 +150,7 @@ export function createRecorder({
     store,
     restored,
     /** For what is too long to put in the store on every beat: the route and the curve. */
-    current: (): Pick<Recording, 'route' | 'curveSince' | 'position' | 'timeAt'> | null => recording,
+    current: (): Pick<Recording, 'head' | 'route' | 'curveSince' | 'position' | 'timeAt'> | null => recording,
 
     async start(plan: Pick<RecordingHead, 'accountId' | 'kind' | 'biometrics' | 'club'>): Promise<void> {
       await restored;
@@ -169,7 +169,7 @@ export function createRecorder({
         kind,
         id: system.newId(),
         started_at: toInstant(clock.now()),
-        utc_offset_min: clock.utcOffsetMin(),
+        utc_offset_min: clock.utcOffsetMin(clock.now()),
       };
       recording = new Recording(logs, { head, streams: NO_STREAMS, nextPage: 0 });
       store.setState({ savedId: null, locationFault: grant === 'precise' ? null : grant });

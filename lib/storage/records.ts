@@ -64,3 +64,7 @@ export function createRecords(
     },
   };
 }
+
+/** The keys that are whole numbers, in their order. */
+export const numberedKeys = (keys: string[]) =>
+  keys.filter((key) => /^\d+$/.test(key)).sort((a, b) => Number(a) - Number(b));

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { readingAt, type HeartCurve } from '@/core/curve';
 import { NO_READING } from '@/core/format';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
-import { NO_ZONE_COLOURS, ZONE_COLOURS, ZONE_NAMES, zoneOf } from '@/core/zones';
+import { zoneLook, zoneOrNull } from '@/core/zones';
 import { inspectVideo } from './video';
 
 export const runProgram = promisify(execFile);
@@ -28,12 +28,11 @@ const subtitleTime = (second: number) => `0:00:${String(second).padStart(2, '0')
 
 function cuesAt(second: number, { curve, maxHr, start_ms }: Overlay): string[] {
   const bpm = readingAt(curve, start_ms + second * SECOND_MS);
-  const zone = bpm === null ? null : zoneOf(bpm, maxHr);
-  const { fill, text } = zone ? ZONE_COLOURS[zone] : NO_ZONE_COLOURS;
+  const { fill, text, words } = zoneLook(zoneOrNull(bpm, maxHr));
   return [
     `{\\pos(16,16)${subtitleColour(fill)}\\p1}m 0 0 l 150 0 150 84 0 84`,
     `{\\pos(26,20)${subtitleColour(text)}\\fs50}${bpm ?? NO_READING}{\\fs16} BPM`,
-    `{\\pos(26,72)${subtitleColour(text)}\\fs18}${zone ? `Z${zone} · ${ZONE_NAMES[zone]}` : 'No signal'}`,
+    `{\\pos(26,72)${subtitleColour(text)}\\fs18}${words}`,
   ].map(
     (cue, layer) => `Dialogue: ${layer},${subtitleTime(second)},${subtitleTime(second + 1)},Badge,${cue}`,
   );

@@ -6,6 +6,7 @@ import { CLIP_TOO_LONG } from '@/core/contracts/clip';
 import { ROUTES } from '@/core/contracts/routes';
 import { LIMITS } from '@/core/limits';
 import { orNotFound, parseOrRefuse, Refusal } from '@/core/refusal';
+import { requireClipCount } from '@/core/workout';
 import type { ServerContext } from '../context';
 import { inTransaction } from '../db/connection';
 import { clips } from '../db/schema';
@@ -35,9 +36,7 @@ export function serveClips(api: FastifyInstance, context: ServerContext): void {
         .insert(clips)
         .values({ ...fields, id, user_id: viewer.id, video_file })
         .onConflictDoNothing();
-      if ((await tx.$count(clips, eq(clips.workout_id, fields.workout_id))) > LIMITS.clipsPerWorkout) {
-        throw new Refusal(409, `A workout can have at most ${LIMITS.clipsPerWorkout} clips`);
-      }
+      requireClipCount(await tx.$count(clips, eq(clips.workout_id, fields.workout_id)));
       if (rowCount === 1) await media.write(video_file, createReadStream(upload.path));
       return {
         clip: orNotFound((await tx.select().from(clips).where(eq(clips.id, id)))[0], 'clip'),

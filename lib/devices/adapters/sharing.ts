@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import type { Sharing } from '../media';
 
 /** The share sheet takes only local files, and is also where a phone offers to save one. */
@@ -10,6 +11,7 @@ async function download(url: string, fileName: string): Promise<void> {
 
 export const sharing: Sharing = {
   download,
+  shareText: (message) => Share.share({ message }).then(() => 'shared'),
   shareVideo: (uri) =>
     uri.startsWith('file:')
       ? shareAsync(uri)

@@ -1,0 +1,84 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { DateRange } from '@/core/calendar';
+import type { Workout } from '@/core/contracts/workout';
+import { searchFor } from '@/core/search';
+import { workoutDate, type LocalDate } from '@/core/time';
+import { findWorkouts, readWeeks } from '../journal/source';
+import { DEVICE, SERVER } from './queries';
+import { usePreference, useSignedIn } from './useServices';
+
+/** Whose workouts a screen shows: a member's, read-only from the server, or without an id one's own. */
+export interface Whose {
+  memberId?: string;
+}
+
+function useSource(memberId: Whose['memberId']) {
+  const { data } = useSignedIn();
+  return {
+    source: memberId ? data.journalOf(memberId) : data.journal,
+    key: memberId ? [SERVER, memberId] : [DEVICE],
+  };
+}
+
+export function useWorkoutsIn(range: DateRange, memberId?: string) {
+  const { source, key } = useSource(memberId);
+  return useQuery({
+    queryKey: [...key, 'between', range.from, range.to],
+    queryFn: () => findWorkouts(source, range),
+  });
+}
+
+export function useLastWorkout(memberId?: string) {
+  const { source, key } = useSource(memberId);
+  return useQuery({
+    queryKey: [...key, 'last'],
+    queryFn: async () => (await findWorkouts(source, {}, { limit: 1 }))[0] ?? null,
+  });
+}
+
+export function usePreviousOfKind(workout: Workout, memberId?: string) {
+  const { source, key } = useSource(memberId);
+  const matches = (other: Workout) => other.kind === workout.kind && other.started_at < workout.started_at;
+  return useQuery({
+    queryKey: [...key, 'before', workout.id],
+    queryFn: async () =>
+      (await findWorkouts(source, { to: workoutDate(workout) }, { limit: 1, matches }))[0] ?? null,
+  });
+}
+
+export interface JournalFilter {
+  source: Workout['source'] | 'all';
+  search: string;
+}
+
+export function useJournalWeeks(filter: JournalFilter, memberId?: string) {
+  const { source, key } = useSource(memberId);
+  const weekStart = usePreference('weekStart');
+  const isFound = searchFor(filter.search);
+  const matches = (workout: Workout) =>
+    (filter.source === 'all' || filter.source === workout.source) &&
+    isFound(`${workout.title} ${workout.notes}`);
+  return useInfiniteQuery({
+    queryKey: [...key, 'weeks', weekStart, filter],
+    initialPageParam: undefined as LocalDate | undefined,
+    queryFn: ({ pageParam }) => readWeeks(source, pageParam, weekStart, matches),
+    getNextPageParam: (page) => page.nextTo,
+    select: ({ pages }) => pages.flatMap((page) => page.weeks),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useWorkoutById(id: string, memberId?: string) {
+  const { source, key } = useSource(memberId);
+  return useQuery({ queryKey: [...key, 'workout', id], queryFn: () => source.summary(id) });
+}
+
+/** Samples never change, so only a read that failed is ever made again. */
+export function useStreams(id: string, memberId?: string) {
+  const { source } = useSource(memberId);
+  return useQuery({
+    queryKey: [SERVER, 'streams', id],
+    queryFn: () => source.streams(id),
+    staleTime: (query) => (query.state.data ? 'static' : 0),
+  });
+}
