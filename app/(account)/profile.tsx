@@ -1,0 +1,1 @@
+export { ProfileEditPage as default } from '@/components/account/ProfilePages';

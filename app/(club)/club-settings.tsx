@@ -1,0 +1,1 @@
+export { ClubSettingsPage as default } from '@/components/club/ClubSettingsPage';

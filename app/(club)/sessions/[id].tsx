@@ -1,0 +1,1 @@
+export { ClassBoardPage as default } from '@/components/live/ClassBoardPage';

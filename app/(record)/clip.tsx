@@ -1,0 +1,1 @@
+export { ClipRecorderPage as default } from '@/components/clips/ClipRecorderPage';

@@ -1,0 +1,1 @@
+export { PairingPage as default } from '@/components/sensor/PairingPage';

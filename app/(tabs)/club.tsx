@@ -1,0 +1,1 @@
+export { ClubTab as default } from '@/components/club/ClubTab';

@@ -1,0 +1,1 @@
+export { JournalTab as default } from '@/components/journal/JournalTab';

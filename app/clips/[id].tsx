@@ -1,0 +1,1 @@
+export { ClipPage as default } from '@/components/clips/ClipPage';

@@ -1,0 +1,1 @@
+export { FitnessTestPage as default } from '@/components/fitness/FitnessTestPage';

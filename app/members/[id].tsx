@@ -1,0 +1,1 @@
+export { MemberPage as default } from '@/components/club/MemberPage';

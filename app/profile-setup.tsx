@@ -1,0 +1,1 @@
+export { ProfileSetupPage as default } from '@/components/account/ProfilePages';

@@ -1,0 +1,1 @@
+export { WorkoutPage as default } from '@/components/workout/WorkoutPage';

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import Activity from 'lucide-react-native/icons/activity';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Settings from 'lucide-react-native/icons/settings';
+import Shield from 'lucide-react-native/icons/shield';
+import User from 'lucide-react-native/icons/user';
+import { useState } from 'react';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useClub } from '@/lib/hooks/useClub';
+import { useProfile } from '@/lib/hooks/useServices';
+import { SignOutButton } from '../account/SignOutButton';
+import { ClubLogo } from '../club/ClubLogo';
+import { Row } from '../ui/row';
+
+const LINKS = [
+  { href: '/profile', title: 'Profile', icon: User },
+  { href: '/sensor', title: 'Heart-rate sensor', icon: Bluetooth },
+  { href: '/fitness-test', title: 'Fitness test', icon: Activity },
+  { href: '/club-settings', title: 'Club settings', icon: Settings, isForAdmins: true },
+  { href: '/privacy', title: 'Privacy', icon: Shield },
+];
+
+/** The club's logo in the header, and the drawer that it opens. */
+export function Menu() {
+  const [isOpen, setIsOpen] = useState(false);
+  const { top, bottom } = useSafeAreaInsets();
+  const profile = useProfile();
+  const club = useClub().data;
+  const close = () => setIsOpen(false);
+
+  function open(href: string): void {
+    close();
+    router.navigate(href);
+  }
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Open menu"
+        onPress={() => setIsOpen(true)}
+        className="ml-1 p-1 active:opacity-60"
+      >
+        <ClubLogo club={club} size={36} />
+      </Pressable>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        visible={isOpen}
+        aria-label="Menu"
+        onRequestClose={close}
+      >
+        <View className="flex-1 flex-row bg-black/60">
+          <View
+            className="w-80 max-w-[85%] border-r border-border bg-card"
+            style={{ paddingTop: top, paddingBottom: bottom }}
+          >
+            <ScrollView contentContainerClassName="grow gap-1 p-4">
+              <View className="mb-2 border-b border-border pb-4">
+                <Row
+                  leading={<ClubLogo club={club} size={56} />}
+                  title={club?.name ?? (profile?.club_id ? 'Your club' : 'Join a club')}
+                  detail={profile?.name}
+                  onPress={() => open('/club')}
+                />
+              </View>
+              {LINKS.filter((link) => !link.isForAdmins || profile?.role === 'admin').map(
+                ({ href, title, icon }) => (
+                  <Row key={href} icon={icon} title={title} onPress={() => open(href)} />
+                ),
+              )}
+              <View className="min-h-4 grow" />
+              <SignOutButton />
+            </ScrollView>
+          </View>
+          <Pressable role="button" aria-label="Close menu" onPress={close} className="flex-1" />
+        </View>
+      </Modal>
+    </>
+  );
+}
