@@ -1,0 +1,11 @@
+const { join } = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = { ...getDefaultConfig(__dirname), watchFolders: [join(__dirname, '..')] };
+
+module.exports = withNativeWind(config, {
+  input: '../global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,3 @@
+import product from '../tailwind.config';
+
+export default { ...product, content: { relative: true, files: ['../components/**/*.tsx', './**/*.tsx'] } };
