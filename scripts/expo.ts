@@ -18,7 +18,7 @@ export function spawnExpo(
     env: {
       ...process.env,
       ...quiet,
-      
+
       ...settings,
     },
     stdio: ['ignore', 'inherit', 'inherit'],

@@ -69,14 +69,12 @@ async function addTraining(db: Database, people: Person[], random: () => number)
     const { workout, streams } = summarise(upload, person.id, club);
     await workouts.insert(workout, streams);
     if (random() < 0.15) {
-      await db
-        .insert(comments)
-        .values({
-          workout_id: workout.id,
-          author_id: trainer.id,
-          body: pickFrom(COMMENTS, random),
-          created_at: workout.ended_at,
-        });
+      await db.insert(comments).values({
+        workout_id: workout.id,
+        author_id: trainer.id,
+        body: pickFrom(COMMENTS, random),
+        created_at: workout.ended_at,
+      });
     }
   }
 

@@ -99,7 +99,10 @@ for (const timezoneId of ['Europe/Bucharest', 'America/Los_Angeles']) {
       await app.fillFields({ 'Height (cm)': height });
       await saveProfileForm(app);
     }
-    expect(await user.fetchBody('GET', '/profile')).toMatchObject({ birth_date: '1990-04-01', height_cm: 173 });
+    expect(await user.fetchBody('GET', '/profile')).toMatchObject({
+      birth_date: '1990-04-01',
+      height_cm: 173,
+    });
   });
 }
 

@@ -30,7 +30,13 @@ export function buildClipForm(workoutId, fields = {}, file = readSampleVideo()) 
 
 /** A black-box client for the HTTP API: it uses literal paths and status codes, not the route contracts. */
 export function createTestApi(origin, adapter = 'http') {
-  const http = create({ baseURL: `${origin}/api`, adapter, validateStatus: null, proxy: false, maxRedirects: 0 });
+  const http = create({
+    baseURL: `${origin}/api`,
+    adapter,
+    validateStatus: null,
+    proxy: false,
+    maxRedirects: 0,
+  });
 
   function createClient(accessToken) {
     async function sendRequest(method, path, data, options = {}) {
@@ -61,7 +67,10 @@ export function createTestApi(origin, adapter = 'http') {
     const email = generateEmail();
     const tokens = await anonymous.fetchBody('POST', '/auth/signup', { email, password: PASSWORD });
     const client = createClient(tokens.access_token);
-    const { id, name } = await client.fetchBody('PUT', '/profile', { ...DEFAULT_PROFILE, ...profileOverrides });
+    const { id, name } = await client.fetchBody('PUT', '/profile', {
+      ...DEFAULT_PROFILE,
+      ...profileOverrides,
+    });
     return { ...client, id, name, email, tokens };
   }
 

@@ -7,7 +7,10 @@ import { TEST_TIME_ZONE } from './time';
 
 /** The localStorage entries of a browser in which `user` has signed in. */
 async function createSessionEntries(server, user) {
-  const tokens = await server.anonymous.fetchBody('POST', '/auth/login', { email: user.email, password: PASSWORD });
+  const tokens = await server.anonymous.fetchBody('POST', '/auth/login', {
+    email: user.email,
+    password: PASSWORD,
+  });
   const account = await user.fetchBody('GET', '/account');
   return [
     { name: 'thrum.tokens', value: JSON.stringify({ format: 1, accountId: user.id, ...tokens }) },

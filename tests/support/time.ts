@@ -7,7 +7,10 @@ export const TEST_TIME_ZONE = `Etc/GMT${UTC_OFFSET_HOURS > 0 ? '-' : '+'}${Math.
 
 /** Formats the date `dayOffset` days from now in TEST_TIME_ZONE, with `Intl.DateTimeFormat` options. */
 export function formatRelativeDate(dayOffset, options) {
-  return new Date(Date.now() + dayOffset * DAY_MS).toLocaleDateString('en-GB', { timeZone: TEST_TIME_ZONE, ...options });
+  return new Date(Date.now() + dayOffset * DAY_MS).toLocaleDateString('en-GB', {
+    timeZone: TEST_TIME_ZONE,
+    ...options,
+  });
 }
 
 /** The `started_at` and `utc_offset_min` fields of an upload that started `hoursAgo` hours ago. */

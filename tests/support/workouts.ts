@@ -20,7 +20,12 @@ export function buildStraightTrack(durationS, speedMPerS = 6) {
   return Array.from({ length: durationS + 1 }, (_, second) => buildFix(second, second * speedMPerS));
 }
 
-export function buildUpload({ durationS = 600, bpm = 160, started_at = '2026-03-02T09:00:00.000Z', ...overrides } = {}) {
+export function buildUpload({
+  durationS = 600,
+  bpm = 160,
+  started_at = '2026-03-02T09:00:00.000Z',
+  ...overrides
+} = {}) {
   return {
     id: randomUUID(),
     kind: 'indoor',
@@ -38,5 +43,11 @@ export function buildUpload({ durationS = 600, bpm = 160, started_at = '2026-03-
 }
 
 export function buildFitnessTest(overrides = {}) {
-  return { id: randomUUID(), taken_at: '2026-03-02T09:00:00.000Z', peak_hr: 170, hr_after_60: 140, ...overrides };
+  return {
+    id: randomUUID(),
+    taken_at: '2026-03-02T09:00:00.000Z',
+    peak_hr: 170,
+    hr_after_60: 140,
+    ...overrides,
+  };
 }
