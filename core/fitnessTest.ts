@@ -3,7 +3,7 @@ import type { FitnessTest, TestInput } from './contracts/fitnessTest';
 import type { HrSample } from './contracts/workout';
 import { readingAt } from './curve';
 import { SAMPLE_HOLD_MS } from './heartRate';
-import { MINUTE_MS, toInstant, type LocalDate } from './time';
+import { MINUTE_MS, type LocalDate } from './time';
 import { percentOfMax } from './zones';
 
 export const EFFORT_MS = 3 * MINUTE_MS;
@@ -49,7 +49,7 @@ export function scoreRecovery({
 }
 
 export function scoredTest(test: TestInput, userId: string): FitnessTest {
-  return { ...test, taken_at: toInstant(Date.parse(test.taken_at)), user_id: userId, ...scoreRecovery(test) };
+  return { ...test, user_id: userId, ...scoreRecovery(test) };
 }
 
 export const nextTestDate = (lastTestDate: LocalDate) => shiftDays(lastTestDate, DUE_AFTER_DAYS);

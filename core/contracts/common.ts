@@ -4,9 +4,11 @@ import { z } from 'zod';
 export const idSchema = z.guid('This is not a valid id').toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
+/** Normalised to UTC, because PostgreSQL rejects offsets above 15:59 that ISO 8601 allows. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true, error: 'Give the time in ISO 8601 form' })
-  .refine((value) => value >= '1970' && value < '3000', 'The year must be 1970 to 2999');
+  .refine((value) => value >= '1970' && value < '3000', 'The year must be 1970 to 2999')
+  .transform((value) => new Date(value).toISOString());
 
 export const localDateSchema = z.iso
   .date({ abort: true, error: 'Give the date as YYYY-MM-DD' })
