@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import PgBoss from 'pg-boss';
@@ -13,6 +14,7 @@ import { overlayFileOf, type MediaFiles } from './files';
 import { drawOverlay, RENDER_TIMEOUT_MS, runProgram } from './overlay';
 
 const QUEUE = 'clip-overlay';
+const POLL_INTERVAL_MS = 1000;
 const RETRIES = { retryLimit: 2, retryDelay: 10, expireInSeconds: (2 * RENDER_TIMEOUT_MS) / SECOND_MS };
 
 export interface OverlayQueue {
@@ -75,24 +77,41 @@ export async function startOverlayQueue(parts: Parts): Promise<OverlayQueue> {
     db: { executeSql: (text, values) => db.$client.query(text, values) },
     schedule: false,
   });
-  boss.on('error', (err) => log.warn({ err }, 'The clip queue cannot be reached'));
+  const logQueueError = (err: unknown) => log.warn({ err }, `A query on the ${QUEUE} queue failed`);
+  boss.on('error', logQueueError);
   await boss.start();
   await boss.createQueue(QUEUE);
 
-  const workerId = await boss.work<{ clipId: string }>(QUEUE, { includeMetadata: true }, async (jobs) => {
-    for (const { data, retryCount } of jobs) {
-      await renderClip(parts, data.clipId, stopping.signal).catch(async (err) => {
-        // The queue stores what is thrown, and ffmpeg's own message names the member's folder.
-        if (retryCount < RETRIES.retryLimit || stopping.signal.aborted) throw new Error('Not drawn yet');
-        log.error({ err }, 'An overlay could not be drawn');
-        await db.update(clips).set({ overlay_state: 'unavailable' }).where(eq(clips.id, data.clipId));
-      });
+  /** Returns false when the queue is empty. */
+  async function processNextJob(): Promise<boolean> {
+    const [job] = await boss.fetch<{ clipId: string }>(QUEUE, { includeMetadata: true });
+    if (!job) return false;
+    try {
+      await renderClip(parts, job.data.clipId, stopping.signal);
+      await boss.complete(QUEUE, job.id);
+    } catch (err) {
+      // `err` is not stored with the job, because ffmpeg's message has a path with the user id.
+      await boss.fail(QUEUE, job.id);
+      if (job.retryCount >= RETRIES.retryLimit && !stopping.signal.aborted) {
+        log.error({ err }, `Overlay rendering failed after ${job.retryCount} retries`);
+        await db.update(clips).set({ overlay_state: 'unavailable' }).where(eq(clips.id, job.data.clipId));
+      }
     }
-  });
+    return true;
+  }
+
+  // `boss.work` does not await `complete` or `fail`, so a database outage would crash the process.
+  async function runWorker(): Promise<void> {
+    const { signal } = stopping;
+    while (!signal.aborted) {
+      const hasProcessedJob = await processNextJob().catch(logQueueError);
+      if (!hasProcessedJob) await sleep(POLL_INTERVAL_MS, null, { signal }).catch(() => {});
+    }
+  }
+  const worker = runWorker();
 
   async function add(clipId: string): Promise<void> {
     await boss.send(QUEUE, { clipId }, RETRIES);
-    boss.notifyWorker(workerId);
   }
   // Clips from a time without ffmpeg, and any that a crash left without a job.
   for (const { id } of await db.select({ id: clips.id }).from(clips).where(isQueued)) await add(id);
@@ -102,6 +121,7 @@ export async function startOverlayQueue(parts: Parts): Promise<OverlayQueue> {
     add,
     async stop() {
       stopping.abort();
+      await worker;
       await boss.stop({ graceful: false });
     },
   };
