@@ -27,11 +27,11 @@ function Day({ date, report, isChosen, isToday, onPress }: DayProps) {
       aria-checked={isChosen}
       aria-label={[formatDate(date, 'EEEE d MMMM'), ...words].join(', ')}
       onPress={onPress}
-      className="h-[46px] flex-1 items-center gap-[3px] active:opacity-60"
+      className="h-[48px] flex-1 items-center gap-[2px] active:opacity-60"
     >
       <View
         className={classes(
-          'h-[32px] w-[32px] items-center justify-center rounded-full border',
+          'h-[28px] w-[28px] items-center justify-center rounded-full border',
           isToday ? 'border-accent' : 'border-transparent',
           isChosen && 'border-brand bg-brand',
         )}

@@ -1,13 +1,13 @@
 import type { ReactNode, Ref } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { usePalette } from '@/lib/theme/usePalette';
+
 import { classes } from './classes';
 import { Text } from './text';
 
 export const inputFrame = (isInvalid?: boolean) =>
   classes(
-    'min-h-12 rounded-md border bg-background px-3 py-2 font-normal text-base text-foreground',
+    'min-h-12 rounded-md border bg-background px-3 py-2 font-normal text-base text-foreground placeholder:text-subtle',
     isInvalid ? 'border-danger' : 'border-subtle/60',
   );
 
@@ -46,7 +46,7 @@ export function Input({
   return (
     <TextInput
       aria-invalid={isInvalid}
-      placeholderTextColor={usePalette().subtle}
+
       textAlignVertical={props.multiline ? 'top' : 'center'}
       className={classes(inputFrame(isInvalid), props.multiline && 'min-h-24', className)}
       {...props}

@@ -17,7 +17,7 @@ const dark: Palette = {
   background: '#09090b',
   card: '#0e0e11',
   foreground: '#fafafa',
-  muted: '#2c2c30',
+  muted: '#2a2a2e',
   subtle: '#a1a1aa',
   border: '#3d3d42',
   accent: '#a47bf8',
