@@ -5,6 +5,8 @@ export default defineConfig({
   test: {
     include: ['tests/{core,server,client}/*.test.ts'],
     globalSetup: 'tests/support/templateDatabase.ts',
+    setupFiles: 'tests/support/fastCheckSetup.ts',
+    restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 20 } },
