@@ -50,12 +50,21 @@ export function createRecorder({
 
   const phase = () => store.getState().phase;
 
+  function releaseRecordingLock(): void {
+    releaseLock?.();
+    releaseLock = null;
+  }
+
   function publish(change: Partial<RecorderState> = {}): void {
     store.setState({ totals: recording?.totals ?? null, workout: recording?.head ?? null, ...change });
     const isOn = isUnderWay(store.getState());
     tracking.set(isOn && recording?.head.kind === 'gps');
-    if (isOn) releaseSensor ??= sensor.hold();
-    else releaseSensor = releaseSensor?.() ?? null;
+    if (isOn) {
+      releaseSensor ??= sensor.hold();
+    } else {
+      releaseSensor?.();
+      releaseSensor = null;
+    }
   }
 
   function save(current: Recording): Promise<void> {
@@ -88,7 +97,7 @@ export function createRecorder({
   async function close(current: Recording, savedId: string | null): Promise<void> {
     await current.erase().catch(ignore);
     recording = null;
-    releaseLock = releaseLock?.() ?? null;
+    releaseRecordingLock();
     publish({ ...IDLE_RECORDER, savedId });
   }
 
@@ -121,7 +130,7 @@ export function createRecorder({
     releaseLock = hasLog ? await locks.tryHold('recording') : null;
     if (releaseLock) await adoptStored();
     if (phase() !== 'loading') return;
-    releaseLock = releaseLock?.() ?? null;
+    releaseRecordingLock();
     publish({ phase: 'idle' });
   }
   const restored = restore();

@@ -19,6 +19,13 @@ test('a second start keeps the running workout', async () => {
   expect(await device.startRecording()).toBe(firstId);
 });
 
+test.each(['finish', 'discard'])('a new workout can start after %s', async (command) => {
+  await device.startRecording();
+  await device.recorder[command]();
+  await device.startRecording();
+  expect(device.recorderState.phase).toBe('recording');
+});
+
 test('an indoor workout does not request the location permission', async () => {
   const requestSpy = vi.spyOn(device.services.devices.locator, 'request');
   await device.startRecording();
