@@ -7,8 +7,8 @@ export function rootCause(error: Error): Error & { code?: string } {
   return error.cause instanceof Error ? rootCause(error.cause) : error;
 }
 
-/** Lost connections, and PostgreSQL's classes 08 (connection), 40 (conflict), 53 (resources) and 57 (shutdown). */
-const PASSING_FAULT = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|08|40|53|57)|connect/i;
+/** Socket errors, and SQLSTATE 08 (connection), 40 (conflict), 53 (resources), 55 (not ready), 57 (shutdown). */
+const TRANSIENT_ERROR_PATTERN = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|08|40|53|55|57)|connect/i;
 
 export function replyWithError(
   error: FastifyError,
@@ -29,7 +29,7 @@ export function replyWithError(
 
   request.log.error({ err: error }, 'A request failed');
   const cause = rootCause(error);
-  if (PASSING_FAULT.test(cause.code ?? cause.message)) {
+  if (TRANSIENT_ERROR_PATTERN.test(cause.code ?? cause.message)) {
     return reply.code(503).send({ message: 'The server is unavailable for a moment. Try again shortly.' });
   }
   return reply.code(500).send({ message: 'Something went wrong on the server' });

@@ -9,6 +9,7 @@ import PgBoss from 'pg-boss';
 import { unpackStreams } from '@/core/packing';
 import { SECOND_MS } from '@/core/time';
 import { inTransaction, type Database } from '../db/connection';
+import { runWithMigrationLock } from '../db/migrate';
 import { clips, workouts } from '../db/schema';
 import { overlayFileOf, type MediaFiles } from './files';
 import { drawOverlay, RENDER_TIMEOUT_MS, runProgram } from './overlay';
@@ -79,8 +80,10 @@ export async function startOverlayQueue(parts: Parts): Promise<OverlayQueue> {
   });
   const logQueueError = (err: unknown) => log.warn({ err }, `A query on the ${QUEUE} queue failed`);
   boss.on('error', logQueueError);
-  await boss.start();
-  await boss.createQueue(QUEUE);
+  await runWithMigrationLock(db, async () => {
+    await boss.start();
+    await boss.createQueue(QUEUE);
+  });
 
   /** Returns false when the queue is empty. */
   async function processNextJob(): Promise<boolean> {
