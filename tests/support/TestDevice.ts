@@ -33,7 +33,9 @@ export class TestDevice {
   /** Kills the running app, if any, and starts it again. */
   async launch() {
     this.kill();
-    const { signal } = (this.abortController = new AbortController());
+    this.abortController = new AbortController();
+    const { signal } = this.abortController;
+    this.killed = new Promise((resolve) => signal.addEventListener('abort', resolve));
     this.writesUntilKill = Infinity;
     this.networkChanged = createSignal();
     this.visibilityChanged = createSignal();
