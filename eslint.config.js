@@ -60,5 +60,10 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright and Vitest require a destructuring pattern as a fixture's first parameter.
+  {
+    files: ['tests/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: ['**/*.config.js', 'plugins/**'], languageOptions: { globals: globals.node } },
 ]);

@@ -13,7 +13,7 @@ export async function runSql(url: string, text: string, values?: unknown[]) {
   return pool.query(text, values).finally(() => pool.end());
 }
 
-export function withDatabase(url: string, name: string): string {
+function withDatabase(url: string, name: string): string {
   return Object.assign(new URL(url), { pathname: `/${name}` }).href;
 }
 

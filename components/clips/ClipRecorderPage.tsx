@@ -4,7 +4,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import { useState } from 'react';
 import { LIMITS } from '@/core/limits';
 import { useWaitingClips } from '@/lib/hooks/useAttachments';
-import { useProfile, useRecorder, useServices } from '@/lib/hooks/useServices';
+import { useOwnProfile, useRecorder, useServices } from '@/lib/hooks/useServices';
 import type { RecordingHead } from '@/lib/recording/log';
 import { Column, goBack, Page } from '../shell/Page';
 import { Button } from '../ui/button';
@@ -56,7 +56,7 @@ function CameraOrObstacle({ workout }: { workout: RecordingHead }) {
 
 export function ClipRecorderPage() {
   const workout = useRecorder((recorder) => recorder.workout);
-  const isSignedIn = useProfile() !== null;
+  const isSignedIn = useOwnProfile() !== null;
   if (!workout || !isSignedIn) return <Redirect href="/live" />;
   return (
     <Page title="Record a clip">

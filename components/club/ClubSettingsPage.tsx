@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { clubInputSchema, type Club, type Member } from '@/core/contracts/club';
 import { useCheckedForm } from '@/lib/hooks/useCheckedForm';
 import { useClub, useClubActions } from '@/lib/hooks/useClub';
-import { useProfile, useServices, useSignedIn } from '@/lib/hooks/useServices';
+import { useOwnProfile, useServices, useSignedIn } from '@/lib/hooks/useServices';
 import { PictureChooser } from '../account/PictureChooser';
 import { LeaveGuard } from '../shell/LeaveGuard';
 import { Page } from '../shell/Page';
@@ -23,12 +23,12 @@ import { ROLE_NAMES } from './words';
 
 function IdentityCard({ club }: { club: Club }) {
   const { rename, setLogo } = useClubActions();
-  const { form, control, submit, isBusy, isDirty, failure } = useCheckedForm(
+  const { control, submit, isBusy, isDirty, failure } = useCheckedForm(
     clubInputSchema,
     { name: club.name },
-    async (body) => {
+    async (body, resetForm) => {
       await rename(body);
-      form.reset(body);
+      resetForm(body);
     },
   );
   return (
@@ -85,7 +85,7 @@ function CodeCard({ club }: { club: Club }) {
 export function ClubSettingsPage() {
   const query = useClub();
   const [person, setPerson] = useState<Member | null>(null);
-  if (useProfile()?.role !== 'admin') return <Redirect href="/club" />;
+  if (useOwnProfile()?.role !== 'admin') return <Redirect href="/club" />;
   return (
     <Page title="Club settings">
       <MemberList describe={({ role }) => ({ detail: ROLE_NAMES[role] })} onOpen={setPerson}>

@@ -8,7 +8,7 @@ import { workoutDate, type LocalDate } from '@/core/time';
 import { useRefetchOnFocus } from '@/lib/hooks/queries';
 import { useAccountRefresh } from '@/lib/hooks/useAccount';
 import { useClub, useClubActions } from '@/lib/hooks/useClub';
-import { useProfile, useToday } from '@/lib/hooks/useServices';
+import { useOwnProfile, useToday } from '@/lib/hooks/useServices';
 import { SessionBanners } from '../live/SessionBanners';
 import { Column, Main } from '../shell/Page';
 import { Avatar } from '../ui/avatar';
@@ -99,7 +99,7 @@ function OwnClub({ profile }: { profile: Profile }) {
 }
 
 export function ClubTab() {
-  const profile = useProfile();
+  const profile = useOwnProfile();
   useRefetchOnFocus(useAccountRefresh());
   return <Main title="Club">{profile?.club_id ? <OwnClub profile={profile} /> : <FindClub />}</Main>;
 }

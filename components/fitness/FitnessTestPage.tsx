@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Verdict } from '@/core/fitnessTest';
-import { useProfile } from '@/lib/hooks/useServices';
+import { useOwnProfile } from '@/lib/hooks/useServices';
 import { Column, Page } from '../shell/Page';
 import { TestInstructions } from './TestInstructions';
 import { TestResult } from './TestResult';
@@ -8,7 +8,7 @@ import { TestUnderWay } from './TestUnderWay';
 
 export function FitnessTestPage() {
   const [stage, setStage] = useState<'instructions' | 'underWay' | Verdict>('instructions');
-  const maxHr = useProfile()?.max_hr;
+  const maxHr = useOwnProfile()?.max_hr;
   const startOver = () => setStage('instructions');
   if (!maxHr) return null;
   return (

@@ -6,7 +6,7 @@ import { NO_READING } from '@/core/format';
 import { zoneLook } from '@/core/zones';
 import { useOpenSessions, useSessionActions, useWatchedBoard } from '@/lib/hooks/useLiveSessions';
 import { useScreenOn } from '@/lib/hooks/useScreenOn';
-import { useProfile } from '@/lib/hooks/useServices';
+import { useOwnProfile } from '@/lib/hooks/useServices';
 import { Column, goBack, Page } from '../shell/Page';
 import { ConfirmButton } from '../ui/confirm-button';
 import { EmptyState } from '../ui/empty-state';
@@ -58,7 +58,7 @@ function Tile({ tick, place, width }: { tick: LiveTick; place: number; width: nu
 /** Everyone's live zone, for the trainer's phone or the screen on the wall. */
 export function ClassBoardPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const profile = useProfile();
+  const profile = useOwnProfile();
   const session = useOpenSessions().find((open) => open.id === id);
   const { end } = useSessionActions();
   const { link, ticks } = useWatchedBoard(id);
@@ -70,7 +70,7 @@ export function ClassBoardPage() {
 
   return (
     <Page title={session?.title ?? 'Live session'}>
-      <Column className="max-w-none">
+      <Column className="max-w-full">
         <LinkNotice link={link} />
         {link === 'live' && ticks.length === 0 && (
           <EmptyState

@@ -6,7 +6,7 @@ import Video from 'lucide-react-native/icons/video';
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import { useScreenOn } from '@/lib/hooks/useScreenOn';
-import { useProfile, useRecorder, useServices } from '@/lib/hooks/useServices';
+import { useOwnProfile, useRecorder, useServices } from '@/lib/hooks/useServices';
 import { isUnderWay } from '@/stores/recorderStore';
 import { Ranking } from '../live/Ranking';
 import { SensorButton } from '../sensor/SensorButton';
@@ -23,7 +23,7 @@ import { StopControl } from './StopControl';
 function Controls() {
   const { recorder } = useServices();
   const isPaused = useRecorder(({ phase }) => phase === 'paused');
-  const isSignedIn = useProfile() !== null;
+  const isSignedIn = useOwnProfile() !== null;
   if (!useRecorder(isUnderWay)) return null;
   return (
     <View className="w-full max-w-md flex-row items-end justify-evenly self-center pb-3 pt-2">

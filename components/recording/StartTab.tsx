@@ -12,7 +12,7 @@ import { biometricsOn } from '@/core/biometrics';
 import type { Profile } from '@/core/contracts/profile';
 import { describeFailure } from '@/lib/api/client';
 import { useOpenSessions } from '@/lib/hooks/useLiveSessions';
-import { useProfile, useRecorder, useSensor, useServices, useToday } from '@/lib/hooks/useServices';
+import { useOwnProfile, useRecorder, useSensor, useServices, useToday } from '@/lib/hooks/useServices';
 import { SensorStatus } from '../sensor/SensorStatus';
 import { Column, Main } from '../shell/Page';
 import { Button } from '../ui/button';
@@ -132,7 +132,7 @@ function StartForm({ profile }: { profile: Profile }) {
 }
 
 export function StartTab() {
-  const profile = useProfile();
+  const profile = useOwnProfile();
   const hasRecording = useRecorder(({ workout }) => workout !== null);
   return (
     <Main title="Workout">

@@ -6,7 +6,7 @@ import { createQueryCache, keepFresh } from '@/lib/hooks/queries';
 import { ServicesContext, SignedInContext } from '@/lib/hooks/useServices';
 import type { Services } from '@/lib/services';
 
-export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
+function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
   const account = useStore(services.session.store, (session) => session.account);
   const data = account && services.dataOf(account.id);
   const signedIn = useMemo(() => account && data && { account, data }, [account, data]);

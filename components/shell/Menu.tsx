@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useClub } from '@/lib/hooks/useClub';
-import { useProfile } from '@/lib/hooks/useServices';
+import { useOwnProfile } from '@/lib/hooks/useServices';
 import { SignOutButton } from '../account/SignOutButton';
 import { ClubLogo } from '../club/ClubLogo';
 import { Row } from '../ui/row';
@@ -25,7 +25,7 @@ const LINKS = [
 export function Menu() {
   const [isOpen, setIsOpen] = useState(false);
   const { top, bottom } = useSafeAreaInsets();
-  const profile = useProfile();
+  const profile = useOwnProfile();
   const club = useClub().data;
   const close = () => setIsOpen(false);
 

@@ -32,12 +32,12 @@ function CommentRow({ comment }: { comment: Comment }) {
 }
 
 function CommentForm({ onSend }: { onSend(body: { body: string }): Promise<unknown> }) {
-  const { form, control, submit, isBusy, isDirty, failure } = useCheckedForm(
+  const { control, submit, isBusy, isDirty, failure } = useCheckedForm(
     commentInputSchema,
     { body: '' },
-    async (body) => {
+    async (body, resetForm) => {
       await onSend(body);
-      form.reset();
+      resetForm();
     },
   );
   return (

@@ -23,7 +23,6 @@ const newPasswordSchema = givenPasswordSchema.min(
 
 export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 export const signInSchema = z.object({ email: emailSchema, password: givenPasswordSchema });
-export type Credentials = z.infer<typeof signInSchema>;
 
 export const refreshSchema = z.object({ refresh_token: z.string().min(1).max(200) });
 

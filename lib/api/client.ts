@@ -59,11 +59,7 @@ export function createApiCall(network: Pick<Network, 'origin' | 'transport'>): A
         url: route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params?.[name] ?? '')),
         params: query,
         data: form ? toFormData(form) : (body ?? (route.method === 'POST' ? {} : undefined)),
-        headers: {
-          ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
-          // React Native adds the boundary only to this type; browsers replace the header.
-          ...(form && { 'Content-Type': 'multipart/form-data' }),
-        },
+        headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
         timeout: timeoutMs,
         signal,
       })

@@ -6,7 +6,7 @@ export interface Fix {
   acc_m: number | null;
 }
 
-export type LocationGrant = 'precise' | 'approximate' | 'denied';
+type LocationGrant = 'precise' | 'approximate' | 'denied';
 
 export interface Locator {
   worksInBackground: boolean;

@@ -15,7 +15,7 @@ export interface ViewfinderProps {
   onFail(): void;
 }
 
-export type CameraGrant = 'granted' | 'denied' | 'unavailable';
+type CameraGrant = 'granted' | 'denied' | 'unavailable';
 
 export interface Camera {
   /** Asks for camera and microphone. */

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
+import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReset } from 'react-hook-form';
 import type { z } from 'zod';
 import { Refusal } from '@/core/refusal';
 import { describeFailure } from '../api/client';
@@ -8,13 +8,13 @@ import { describeFailure } from '../api/client';
 export function useCheckedForm<Typed extends FieldValues, Checked extends FieldValues>(
   schema: z.ZodType<Checked, Typed>,
   defaultValues: DefaultValues<Typed>,
-  onValid: (values: Checked) => Promise<unknown>,
+  onValid: (values: Checked, resetForm: UseFormReset<Typed>) => Promise<unknown>,
 ) {
   const form = useForm<Typed, unknown, Checked>({ resolver: zodResolver(schema), defaultValues });
   const { errors, isSubmitting, isDirty, isSubmitSuccessful } = form.formState;
 
   const send = form.handleSubmit((values) =>
-    onValid(values).catch((error: unknown) => {
+    onValid(values, form.reset).catch((error: unknown) => {
       const fields = Object.entries((error instanceof Refusal && error.fields) || {}).filter(
         ([name]) => name in values,
       );

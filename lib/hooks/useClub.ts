@@ -6,9 +6,9 @@ import { ROUTES } from '@/core/contracts/routes';
 import type { Picture } from '../devices/media';
 import { SERVER, useRemembered } from './queries';
 import { PICTURE_TIMEOUT_MS } from './useAccount';
-import { usePreference, useProfile, useSignedIn, useToday } from './useServices';
+import { usePreference, useOwnProfile, useSignedIn, useToday } from './useServices';
 
-const useClubId = () => useProfile()?.club_id ?? '';
+const useClubId = () => useOwnProfile()?.club_id ?? '';
 const useThisWeek = () => ({ week_from: weekOf(useToday(), usePreference('weekStart')).from });
 
 export function useClub() {

@@ -6,7 +6,7 @@ import { ROUTES } from '@/core/contracts/routes';
 import { createBoardStore } from '@/stores/boardStore';
 import { followSession } from '../api/liveSocket';
 import { SERVER } from './queries';
-import { useProfile, useServices, useSignedIn } from './useServices';
+import { useOwnProfile, useServices, useSignedIn } from './useServices';
 
 const KEY = [SERVER, 'live sessions'];
 const POLL_MS = 10_000;
@@ -14,7 +14,7 @@ const POLL_MS = 10_000;
 /** The club's open sessions, kept current while the screen is in front. */
 export function useOpenSessions() {
   const { call } = useSignedIn().data.api;
-  const clubId = useProfile()?.club_id;
+  const clubId = useOwnProfile()?.club_id;
   const isFocused = useIsFocused();
   const { data } = useQuery({
     queryKey: [...KEY, clubId],

@@ -25,7 +25,7 @@ export function useSignedIn() {
   return signedIn;
 }
 
-export const useProfile = () => use(SignedInContext)?.account.profile ?? null;
+export const useOwnProfile = () => use(SignedInContext)?.account.profile ?? null;
 
 export const useRecorder = <Part>(pick: (state: RecorderState) => Part) =>
   useStore(useServices().recorder.store, pick);

@@ -28,8 +28,6 @@ function toChunks({ pauses, hr_samples, gps_points }: Streams) {
 const charsIn = (chunks: ({ streams: string } | undefined)[]) =>
   chunks.reduce((sum, chunk) => sum + (chunk?.streams.length ?? 0), 0);
 
-export type SampleShelf = ReturnType<typeof createSampleShelf>;
-
 /** Workouts' samples, packed and in chunks. Only those with a mark, which means synced, are ever evicted. */
 export function createSampleShelf(account: Records, clock: Clock) {
   const samples = account.within('samples');

@@ -20,8 +20,6 @@ const CURSOR_KEY = 'cursor';
 const SPILL_COUNT = 50;
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
-export type SummaryShelf = ReturnType<typeof createSummaryShelf>;
-
 /**
  * The summaries as the server last gave them, and the feed cursor that they are complete up to.
  * Keys carry the date, so the keys alone are the index and a screen reads only its own days.
