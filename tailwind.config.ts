@@ -1,4 +1,5 @@
 import type { Config } from 'tailwindcss';
+import defaultTheme from 'tailwindcss/defaultTheme';
 import plugin from 'tailwindcss/plugin';
 import { FONTS } from './lib/theme/fonts';
 import { BRAND, PALETTES, type Palette } from './lib/theme/palette';
@@ -9,6 +10,14 @@ const variablesOf = (palette: Palette) => ({
   ':root': Object.fromEntries(Object.entries(palette).map(([name, hex]) => [`--${name}`, channels(hex)])),
 });
 
+// Spacing is in px, so that a browser's font size scales only the text, as a phone's does.
+const spacing = Object.fromEntries(
+  Object.entries(defaultTheme.spacing).map(([step, size]) => [
+    step,
+    size.endsWith('rem') ? `${16 * parseFloat(size)}px` : size,
+  ]),
+);
+
 export default {
   content: { relative: true, files: ['./components/**/*.tsx'] },
   // No class is ever set: the variables follow the system by themselves.
@@ -17,6 +26,7 @@ export default {
   presets: [require('nativewind/preset')],
   corePlugins: { fontWeight: false },
   theme: {
+    spacing,
     extend: {
       fontFamily: FONTS,
       colors: {

@@ -14,7 +14,7 @@ import { describeFailure } from '@/lib/api/client';
 import { useOpenSessions } from '@/lib/hooks/useLiveSessions';
 import { useOwnProfile, useRecorder, useSensor, useServices, useToday } from '@/lib/hooks/useServices';
 import { SensorStatus } from '../sensor/SensorStatus';
-import { Column, Main } from '../shell/Page';
+import { COLUMN, Column, Main } from '../shell/Page';
 import { Button } from '../ui/button';
 import { Card, PressableCard } from '../ui/card';
 import { classes } from '../ui/classes';
@@ -74,59 +74,63 @@ function StartForm({ profile }: { profile: Profile }) {
 
   return (
     <>
-      <Heading level={1} variant="title">
-        Start a workout
-      </Heading>
-      <View role="radiogroup" aria-label="Type of workout" className="gap-3">
-        {options.map(({ key, icon, title, detail }) => {
-          const isChosen = key === chosen.key;
-          return (
-            <PressableCard
-              key={key}
-              role="radio"
-              aria-checked={isChosen}
-              onPress={() => router.setParams({ type: key })}
-              className={classes('flex-row items-center', isChosen && 'border-accent')}
-            >
-              <RowContent
-                icon={icon}
-                title={title}
-                detail={detail}
-                trailing={
-                  <Icon
-                    as={isChosen ? CircleCheck : Circle}
-                    size={24}
-                    tone={isChosen ? 'accent' : 'subtle'}
-                  />
-                }
-              />
-            </PressableCard>
-          );
-        })}
-      </View>
-      <Card className="py-2">
-        <SensorStatus />
-      </Card>
-      <Notice isFault message={start.error && describeFailure(start.error)} />
-      {isConnected ? (
-        <Button
-          icon={Play}
-          label="Start workout"
-          isBusy={start.isPending}
-          onPress={start.mutate}
-          className="min-h-14"
-        />
-      ) : (
-        <View className="gap-3">
-          <Button label="Pair a sensor" onPress={() => router.push('/sensor')} />
+      <Column>
+        <Heading level={1} variant="title">
+          Start a workout
+        </Heading>
+        <View role="radiogroup" aria-label="Type of workout" className="gap-3">
+          {options.map(({ key, icon, title, detail }) => {
+            const isChosen = key === chosen.key;
+            return (
+              <PressableCard
+                key={key}
+                role="radio"
+                aria-checked={isChosen}
+                onPress={() => router.setParams({ type: key })}
+                className={classes('flex-row items-center', isChosen && 'border-accent')}
+              >
+                <RowContent
+                  icon={icon}
+                  title={title}
+                  detail={detail}
+                  trailing={
+                    <Icon
+                      as={isChosen ? CircleCheck : Circle}
+                      size={24}
+                      tone={isChosen ? 'accent' : 'subtle'}
+                    />
+                  }
+                />
+              </PressableCard>
+            );
+          })}
+        </View>
+        <Card className="py-2">
+          <SensorStatus />
+        </Card>
+      </Column>
+      <View className={classes(COLUMN, 'gap-3 pt-2')}>
+        <Notice isFault message={start.error && describeFailure(start.error)} />
+        {isConnected ? (
           <Button
-            variant="outline"
-            label="Continue without HR"
+            icon={Play}
+            label="Start workout"
             isBusy={start.isPending}
             onPress={start.mutate}
+            className="min-h-14"
           />
-        </View>
-      )}
+        ) : (
+          <>
+            <Button label="Pair a sensor" onPress={() => router.push('/sensor')} />
+            <Button
+              variant="outline"
+              label="Continue without HR"
+              isBusy={start.isPending}
+              onPress={start.mutate}
+            />
+          </>
+        )}
+      </View>
     </>
   );
 }
@@ -136,15 +140,15 @@ export function StartTab() {
   const hasRecording = useRecorder(({ workout }) => workout !== null);
   return (
     <Main title="Workout">
-      <Column>
-        {hasRecording ? (
+      {hasRecording ? (
+        <Column>
           <EmptyState icon={HeartPulse} title="A workout is under way">
             <Button label="Back to the workout" onPress={() => router.navigate('/live')} />
           </EmptyState>
-        ) : (
-          profile && <StartForm profile={profile} />
-        )}
-      </Column>
+        </Column>
+      ) : (
+        profile && <StartForm profile={profile} />
+      )}
     </Main>
   );
 }

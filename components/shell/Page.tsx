@@ -58,7 +58,7 @@ export function Page({ title, back = { icon: ChevronLeft, label: 'Back' }, right
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
       <HeaderBar left={back && <IconButton {...back} onPress={goBack} />} right={right}>
-        <Heading level={1} numberOfLines={1}>
+        <Heading level={1} numberOfLines={2} maxFontSizeMultiplier={1.4} className="text-center leading-6">
           {title}
         </Heading>
       </HeaderBar>

@@ -15,7 +15,7 @@ const TONES = {
 } as const;
 
 const buttonLook = cva(
-  'min-h-12 flex-row items-center justify-center gap-2 rounded-md px-4 py-2 active:opacity-70',
+  'min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-md px-4 py-2 active:opacity-70',
   {
     variants: {
       variant: {

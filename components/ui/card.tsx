@@ -18,7 +18,7 @@ export function Card({ title, aside, className, children }: Props) {
     <View className={classes(FRAME, className)} {...(title && { role: 'group', 'aria-label': title })}>
       {title !== undefined && (
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Heading className="max-w-full">{title}</Heading>
+          <Heading>{title}</Heading>
           {aside}
         </View>
       )}

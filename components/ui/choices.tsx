@@ -47,7 +47,7 @@ export function TopTabs<Value extends string>({ label, options, value, onChange 
             aria-selected={option === value}
             onPress={() => onChange(option)}
             className={classes(
-              '-mb-px min-h-12 min-w-[25%] grow items-center justify-center border-b-2 px-1 active:bg-muted',
+              '-mb-px min-h-12 min-w-[21%] grow items-center justify-center border-b-2 px-1 active:bg-muted',
               option === value ? 'border-accent' : 'border-transparent',
             )}
           >

@@ -2,7 +2,8 @@ import { cva, type VariantProps } from 'class-variance-authority';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { classes } from './classes';
 
-const textLook = cva('', {
+// The base classes give text in a browser the flex defaults that it has on a phone.
+const textLook = cva('min-w-0 max-w-full shrink-0', {
   variants: {
     variant: {
       title: 'font-bold text-2xl',
