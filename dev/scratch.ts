@@ -8,8 +8,6 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createDatabaseIfMissing, findPostgres, runSql } from './postgres';
 
-export type Scratch = Awaited<ReturnType<typeof createScratch>>;
-
 /** A database and a media folder for one test or benchmark, with the settings of a server on them. */
 export async function createScratch(template?: string) {
   const postgres = await findPostgres();

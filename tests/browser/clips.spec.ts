@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { buildClipForm } from '../support/api';
+import { buildClipForm } from '@/dev/sampleUploads';
 import { test } from '../support/browser';
 import { SKIP_FFMPEG_TESTS } from '../support/ffmpeg';
 import { buildUpload } from '../support/workouts';

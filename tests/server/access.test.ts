@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { buildClipForm, buildFileForm, readSampleImage } from '../support/api';
+import { buildClipForm, buildFileForm, readSampleImage } from '@/dev/sampleUploads';
 import { connectToSession } from '../support/liveSocket';
 import { startServer } from '../support/server';
 import { buildFitnessTest, buildUpload } from '../support/workouts';

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { buildClipForm } from '../support/api';
+import { buildClipForm } from '@/dev/sampleUploads';
 import { SKIP_FFMPEG_TESTS } from '../support/ffmpeg';
 import { startServer } from '../support/server';
 import { buildSamples, buildUpload } from '../support/workouts';

@@ -1,7 +1,8 @@
 import { unzipSync } from 'fflate';
 import { beforeEach, describe, expect } from 'vitest';
 import { unpackStreams } from '@/core/packing';
-import { buildClipForm, buildFileForm, PASSWORD, readSampleImage, readSampleVideo } from '../support/api';
+import { buildClipForm, buildFileForm, readSampleImage, readSampleVideo } from '@/dev/sampleUploads';
+import { PASSWORD } from '../support/api';
 import { test } from '../support/serverSuite';
 import { buildFitnessTest, buildStraightTrack, buildUpload } from '../support/workouts';
 

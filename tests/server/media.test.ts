@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { beforeEach, describe, expect } from 'vitest';
 import { HOUR_MS } from '@/core/time';
-import { buildClipForm, buildFileForm, readSampleImage, readSampleVideo } from '../support/api';
+import { buildClipForm, buildFileForm, readSampleImage, readSampleVideo } from '@/dev/sampleUploads';
 import { advanceSystemTime, test } from '../support/serverSuite';
 import { buildUpload } from '../support/workouts';
 

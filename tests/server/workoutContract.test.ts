@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { buildClipForm } from '../support/api';
+import { buildClipForm } from '@/dev/sampleUploads';
 import { API_IMPLEMENTATIONS } from '../support/apiImplementations';
 import { buildUpload, DEFAULT_BIOMETRICS } from '../support/workouts';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+
 import { create } from 'axios';
 
 export const PASSWORD = 'a long test password';
@@ -14,19 +14,6 @@ export const DEFAULT_PROFILE = {
 };
 
 export const generateEmail = () => `${randomUUID()}@example.com`;
-export const readSampleVideo = () => readFileSync('dev/assets/stand-in-clip.mp4');
-export const readSampleImage = () => readFileSync('assets/favicon.png');
-
-export function buildFileForm(file, fields = {}) {
-  const form = new FormData();
-  form.append('file', new Blob([file]), 'upload');
-  for (const [name, value] of Object.entries(fields)) form.append(name, String(value));
-  return form;
-}
-
-export function buildClipForm(workoutId, fields = {}, file = readSampleVideo()) {
-  return buildFileForm(file, { workout_id: workoutId, start_ms: 0, length_ms: 30_000, ...fields });
-}
 
 /** A black-box client for the HTTP API: it uses literal paths and status codes, not the route contracts. */
 export function createTestApi(origin, adapter = 'http') {

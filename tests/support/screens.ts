@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { generateUpload, OUTSIDE_ACTIVITIES } from '@/dev/demo/workouts';
 import { seededRandom } from '@/dev/random';
-import { buildClipForm, generateEmail, PASSWORD } from './api';
+import { buildClipForm } from '@/dev/sampleUploads';
+import { generateEmail, PASSWORD } from './api';
 import { connectToSession, startBackdatedSession } from './liveSocket';
 import { buildStartFields } from './time';
 import { buildFitnessTest, DEFAULT_BIOMETRICS } from './workouts';
@@ -25,7 +26,11 @@ export async function createScreenData(server) {
   await uploadActivity(member, 1, 0.9, { kind: 'live', live_session_id: session.id, title: '' });
   const workout = await uploadActivity(member, 5, 3, { notes: 'Windy on the way back.' });
   const workoutWithoutHr = await uploadActivity(member, 6, 50);
-  const clip = await member.fetchBody('POST', '/clips', buildClipForm(workout.id, { length_ms: 1000 }));
+  const clip = await member.fetchBody(
+    'POST',
+    '/clips',
+    buildClipForm(workout.id, { start_ms: 400_000, length_ms: 1000 }),
+  );
   await trainer.fetchBody('POST', `/workouts/${workout.id}/comments`, { body: 'Good pacing.' });
   await member.fetchBody('POST', '/tests', buildFitnessTest());
   const userWithoutClub = await server.createUser();
