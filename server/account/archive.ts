@@ -14,7 +14,7 @@ type Entry = [file: ZipDeflate | ZipPassThrough, content: AsyncIterable<Uint8Arr
 // Signed addresses are keys to the account, and the files they lead to are in the archive.
 const withoutAddresses = (key: string, value: unknown) => (key.endsWith('_path') ? undefined : value);
 const jsonEntry = (name: string, value: unknown): Entry => [
-  new ZipDeflate(name),
+  new ZipDeflate(name, { level: 1 }),
   [strToU8(JSON.stringify(value, withoutAddresses))],
 ];
 

@@ -11,6 +11,7 @@ import { parseOrRefuse, Refusal } from '@/core/refusal';
 import { MINUTE_MS } from '@/core/time';
 import type { Config } from '../config';
 import { replyWithError, rootCause } from './errors';
+import { registerJsonParser } from './jsonParser';
 
 /** Room for an access token, and little else. */
 const MAX_SOCKET_MESSAGE_BYTES = 2048;
@@ -38,6 +39,7 @@ export async function createFastify(
     },
   });
 
+  registerJsonParser(app);
   app.setErrorHandler(replyWithError);
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => ({ value: parseOrRefuse(schema, input) }));
   app.setSerializerCompiler<z.ZodType>(
