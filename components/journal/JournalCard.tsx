@@ -10,7 +10,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { Workout } from '@/core/contracts/workout';
-import { formatClock, formatKilometres } from '@/core/format';
+import { formatClock, formatCount, formatKilometres } from '@/core/format';
 import type { Whose } from '@/lib/hooks/useJournal';
 import { useWorkoutProgress } from '@/lib/hooks/useSync';
 import { ZoneBar } from '../charts/ZoneBar';
@@ -53,7 +53,7 @@ export const JournalCard = memo(function JournalCard({ workout, memberId }: Whos
           <>
             <Fact icon={Heart}>{`${avg_hr}`}</Fact>
             <Fact icon={Flame}>{`${calories} kcal`}</Fact>
-            <Fact icon={Zap}>{`${effort_points} pts`}</Fact>
+            <Fact icon={Zap}>{formatCount(effort_points, 'pt')}</Fact>
           </>
         )}
         {distance_m !== null && <Fact icon={MapPin}>{`${formatKilometres(distance_m)} km`}</Fact>}

@@ -28,7 +28,7 @@ export function MonthPicker({ current, onPick }: Props) {
             variant={month === current ? 'filled' : 'outline'}
             label={formatDate(month, 'MMM')}
             onPress={() => onPick(month)}
-            className="min-w-[30%] grow"
+            className="w-[30%] grow"
           />
         ))}
       </View>

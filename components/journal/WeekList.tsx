@@ -2,6 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { formatWeek } from '@/core/calendar';
+import { formatCount } from '@/core/format';
 import { describeReport, reportOf } from '@/core/reports';
 import { useJournalWeeks, type JournalFilter, type Whose } from '@/lib/hooks/useJournal';
 import { useToday } from '@/lib/hooks/useServices';
@@ -26,7 +27,7 @@ function WeekHeading({ week }: { week: JournalWeek }) {
     <View className="mt-2">
       <Heading>{formatWeek(week, useToday())}</Heading>
       <Text variant="small" tone="subtle">
-        {describeReport(report)} · {report.calories} kcal · {report.effort_points} pts
+        {describeReport(report)} · {report.calories} kcal · {formatCount(report.effort_points, 'pt')}
       </Text>
     </View>
   );

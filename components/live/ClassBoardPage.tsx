@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useWindowDimensions, View } from 'react-native';
 import type { LiveTick } from '@/core/contracts/live';
-import { NO_READING } from '@/core/format';
+import { formatCount, NO_READING } from '@/core/format';
 import { zoneLook } from '@/core/zones';
 import { useOpenSessions, useSessionActions, useWatchedBoard } from '@/lib/hooks/useLiveSessions';
 import { useScreenOn } from '@/lib/hooks/useScreenOn';
@@ -14,7 +14,7 @@ import { Figure, Text } from '../ui/text';
 import { LinkNotice } from './LinkNotice';
 
 const TILE_WIDTH = { least: 140, most: 420 };
-const TILE_SHAPE = 1.3;
+const TILE_SHAPE = 1.45;
 const CHROME_HEIGHT = 180;
 
 /** As few columns, and so as large a tile, as lets the class fit the screen. */
@@ -48,7 +48,7 @@ function Tile({ tick, place, width }: { tick: LiveTick; place: number; width: nu
           {words}
         </Text>
         <Figure variant="strong" style={sized(0.07)}>
-          {tick.effort_points} pts
+          {formatCount(tick.effort_points, 'pt')}
         </Figure>
       </View>
     </View>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { LiveTick } from '@/core/contracts/live';
-import { NO_READING } from '@/core/format';
+import { formatCount, NO_READING } from '@/core/format';
 import { zoneLook } from '@/core/zones';
 import { useServices } from '@/lib/hooks/useServices';
 import { InlineButton } from '../ui/button';
@@ -36,7 +36,7 @@ function Place({ tick, place, isOwn }: { tick: LiveTick; place: number; isOwn: b
         </Figure>
       </View>
       <Figure variant="strong" className="min-w-16 text-right">
-        {tick.effort_points} pts
+        {formatCount(tick.effort_points, 'pt')}
       </Figure>
     </View>
   );

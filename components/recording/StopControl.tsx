@@ -43,7 +43,7 @@ export function StopControl({ onStop }: { onStop(): unknown }) {
       {/* Above the button, where the thumb does not hide it. */}
       <View
         className={classes(
-          'pointer-events-none absolute bottom-full right-0 mb-3 w-[220px] gap-2 rounded-lg bg-foreground p-3',
+          'pointer-events-none absolute bottom-full right-0 mb-6 w-[220px] gap-2 rounded-lg bg-foreground p-3',
           !HINTS[state] && 'opacity-0',
         )}
       >

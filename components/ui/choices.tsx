@@ -38,7 +38,7 @@ export function Segmented<Value extends string>({ label, options, value, onChang
 
 export function TopTabs<Value extends string>({ label, options, value, onChange }: Props<Value>) {
   return (
-    <View className="border-b border-border">
+    <View className="z-10 border-b border-border">
       <View role="tablist" aria-label={label} className="w-full max-w-2xl flex-row flex-wrap self-center">
         {entriesOf(options).map(([option, words]) => (
           <Pressable
