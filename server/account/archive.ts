@@ -1,4 +1,4 @@
-import { createReadStream } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { eq } from 'drizzle-orm';
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { emailOf } from '../auth/passwords';
@@ -33,7 +33,7 @@ async function* entriesOf(context: ServerContext, viewer: Viewer): AsyncGenerato
     yield jsonEntry(`workouts/${id}.json`, detail);
   }
   for (const { name, path } of await media.list(userFolder(viewer.id))) {
-    yield [new ZipPassThrough(`media/${name}`), createReadStream(path)];
+    yield [new ZipPassThrough(`media/${name}`), (await open(path)).createReadStream()];
   }
 }
 

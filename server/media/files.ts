@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
 import type { Readable } from 'node:stream';
 import type { Signer } from '../auth/signer';
@@ -16,14 +16,22 @@ export type MediaFiles = ReturnType<typeof createMediaFiles>;
 export function createMediaFiles(root: string, signer: Signer) {
   const pathOf = (file: string) => join(root, file);
 
+  async function writeMediaFile(file: string, content: Uint8Array | Readable): Promise<void> {
+    await mkdir(dirname(pathOf(file)), { recursive: true });
+    await writeFile(pathOf(file), content, { flush: true });
+  }
+
   return {
     pathOf,
     addressOf: (file: string, viewer: { signInId: string }) => signer.signAddress(`/media/${file}`, viewer),
     remove: (fileOrFolder: string) => rm(pathOf(fileOrFolder), { recursive: true, force: true }),
 
-    async write(file: string, content: Uint8Array | Readable): Promise<void> {
-      await mkdir(dirname(pathOf(file)), { recursive: true });
-      await writeFile(pathOf(file), content, { flush: true });
+    write: writeMediaFile,
+
+    /** The source is opened first, so that a missing file rejects instead of emitting an unhandled stream error. */
+    async copyFile(sourcePath: string, file: string): Promise<void> {
+      const source = await open(sourcePath);
+      await writeMediaFile(file, source.createReadStream()).finally(() => source.close());
     },
 
     async list(folder: string): Promise<{ name: string; path: string }[]> {

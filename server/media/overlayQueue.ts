@@ -1,4 +1,3 @@
-import { createReadStream } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -58,7 +57,7 @@ async function renderClip(
     await inTransaction(db, async (tx) => {
       // Holding the row while writing means that a clip deleted meanwhile leaves no file behind.
       const { rowCount } = await tx.update(clips).set({ overlay_state: 'ready' }).where(isDue);
-      if (rowCount === 1) await media.write(overlayFileOf(clip.video_file), createReadStream(drawn));
+      if (rowCount === 1) await media.copyFile(drawn, overlayFileOf(clip.video_file));
     });
   } finally {
     await rm(workFolder, { recursive: true, force: true });

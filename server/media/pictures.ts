@@ -30,7 +30,8 @@ async function reencode(path: string, kind: Kind): Promise<Buffer> {
   if (width * height > LIMITS.imagePixels) {
     throw Refusal.of('file', `An image can have at most ${LIMITS.imagePixels / 1e6} megapixels`, 413);
   }
-  return sharp(path)
+  // The default, failOn: 'warning', rejects the slightly non-standard JPEGs of some phone cameras.
+  return sharp(path, { failOn: 'error' })
     .autoOrient()
     .resize(SIDE_PX, SIDE_PX, { fit: STYLES[kind].fit })
     .flatten(kind === 'photo' && { background: 'white' })

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
+
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { CLIP_TOO_LONG } from '@/core/contracts/clip';
@@ -37,7 +37,7 @@ export function serveClips(api: FastifyInstance, context: ServerContext): void {
         .values({ ...fields, id, user_id: viewer.id, video_file })
         .onConflictDoNothing();
       requireClipCount(await tx.$count(clips, eq(clips.workout_id, fields.workout_id)));
-      if (rowCount === 1) await media.write(video_file, createReadStream(upload.path));
+      if (rowCount === 1) await media.copyFile(upload.path, video_file);
       return {
         clip: orNotFound((await tx.select().from(clips).where(eq(clips.id, id)))[0], 'clip'),
         isNew: rowCount === 1,

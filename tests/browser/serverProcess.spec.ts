@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { expect, test as base } from '@playwright/test';
 import { findPostgres, runSql } from '@/dev/postgres';
+import { buildClipForm } from '@/dev/sampleUploads';
 import { createScratch, startProcess } from '@/dev/scratch';
 import { createTestApi } from '../support/api';
 import { connectToSession } from '../support/liveSocket';
@@ -40,6 +41,8 @@ async function runDuringOutage(databaseName, callback) {
 for (const [name, value, expectedMessage] of [
   ['DATABASE_URL', '', 'DATABASE_URL is missing'],
   ['SMTP_URL', '', 'SMTP_URL is missing'],
+  ['SMTP_URL', 'smtp://user:pass#word@127.0.0.1', 'SMTP_URL must be a URL'],
+  ['TRUST_PROXY', 'banana', 'TRUST_PROXY must be'],
   ['TOKEN_SECRET', 'secret', 'TOKEN_SECRET is weak'],
 ]) {
   test(`refuses to start with ${name}="${value}"`, ({ scratch }) => {
@@ -107,4 +110,16 @@ test('live sockets receive notifications again after a database outage', async (
   await runDuringOutage(scratch.name, async () => {});
   await trainer.fetchBody('POST', `/live-sessions/${session.id}/end`, {});
   await expect.poll(() => connection.messages.at(-1)).toEqual({ type: 'closed' });
+});
+
+test('a client that disconnects right after sending a clip does not crash the server', async ({
+  startServer,
+}) => {
+  const user = await (await startServer()).createUser();
+  for (let timeoutMs = 1; timeoutMs <= 40; timeoutMs++) {
+    const workout = await user.fetchBody('POST', '/workouts', buildUpload());
+    const signal = AbortSignal.timeout(timeoutMs);
+    await user.sendRequest('POST', '/clips', buildClipForm(workout.id), { signal }).catch(() => {});
+  }
+  expect(await user.fetchStatus('GET', '/health')).toBe(200);
 });

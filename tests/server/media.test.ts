@@ -31,6 +31,13 @@ describe('profile photo', () => {
     expect((await uploadAndInspectPhoto(server, user, image)).exif).toBeUndefined();
   });
 
+  test('accepts a JPEG with invalid SOS parameters, as some phone cameras write', async ({ user }) => {
+    const jpeg = await createImage(64, 64).jpeg().toBuffer();
+    const spectralEndOffset = jpeg.indexOf(Buffer.of(0xff, 0xda)) + 12;
+    jpeg[spectralEndOffset] = 0;
+    expect(await user.fetchStatus('POST', '/profile/photo', buildFileForm(jpeg))).toBe(200);
+  });
+
   test('replaces the previous file', async ({ server, user }) => {
     for (let count = 0; count < 2; count++)
       await user.fetchBody('POST', '/profile/photo', buildFileForm(readSampleImage()));
