@@ -1,6 +1,6 @@
 import type { HrSample, Pause } from './contracts/workout';
 import { SAMPLE_HOLD_MS } from './heartRate';
-import { nextPauseStart } from './pauses';
+import { nextPauseStart, pausesEndedBy } from './pauses';
 import { countLeading } from './sorted';
 
 export interface HeartCurve {
@@ -46,4 +46,27 @@ export function thinCurve({ pauses, hr_samples }: HeartCurve, stepMs: number): H
     }
   });
   return lines;
+}
+
+export interface ChartCurve extends HeartCurve {
+  endMs: number;
+}
+
+/** Limits each pause to `maxPauseMs` and shifts the later samples, so that a long pause cannot fill a chart. */
+export function shortenPauses(curve: HeartCurve, elapsedMs: number, maxPauseMs: number): ChartCurve {
+  // offsetsMs[n] is the time removed from the first n pauses.
+  const offsetsMs = [0];
+  for (const pause of curve.pauses)
+    offsetsMs.push(offsetsMs.at(-1)! + Math.max(0, pause.to_ms - pause.from_ms - maxPauseMs));
+  if (offsetsMs.at(-1) === 0) return { ...curve, endMs: elapsedMs };
+
+  const shiftTime = (t_ms: number) => t_ms - offsetsMs[pausesEndedBy(curve.pauses, t_ms)]!;
+  return {
+    endMs: shiftTime(elapsedMs),
+    pauses: curve.pauses.map((pause) => ({
+      from_ms: shiftTime(pause.from_ms),
+      to_ms: shiftTime(pause.to_ms),
+    })),
+    hr_samples: curve.hr_samples.map(({ t_ms, bpm }) => ({ t_ms: shiftTime(t_ms), bpm })),
+  };
 }

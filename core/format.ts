@@ -22,9 +22,12 @@ export function formatSpan(seconds: number): string {
 
 export const formatKilometres = (metres: number) => (metres / 1000).toFixed(2);
 
+/** Over a shorter distance, GPS drift would dominate the pace. */
+const MIN_PACE_DISTANCE_M = 20;
+
 /** Minutes and seconds for a kilometre. */
 export function formatPace(seconds: number, metres: number): string {
-  return metres > 0 ? formatClock(Math.round((1000 * seconds) / metres)) : NO_READING;
+  return metres >= MIN_PACE_DISTANCE_M ? formatClock(Math.round((1000 * seconds) / metres)) : NO_READING;
 }
 
 export const formatCount = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;

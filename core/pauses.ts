@@ -27,3 +27,17 @@ export function tidyPauses(pauses: readonly Pause[], elapsedMs: number): Pause[]
   }
   return tidy;
 }
+
+/** Converts an elapsed time to the time that the stopwatch showed. */
+export function getActiveMs(pauses: readonly Pause[], elapsedMs: number): number {
+  let activeMs = elapsedMs;
+  for (const pause of pauses) activeMs -= Math.max(0, Math.min(pause.to_ms, elapsedMs) - pause.from_ms);
+  return activeMs;
+}
+
+/** The inverse of `getActiveMs`. `pauses` is sorted. */
+export function getElapsedMs(pauses: readonly Pause[], activeMs: number): number {
+  let elapsedMs = activeMs;
+  for (const pause of pauses) if (pause.from_ms < elapsedMs) elapsedMs += pause.to_ms - pause.from_ms;
+  return elapsedMs;
+}

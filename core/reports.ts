@@ -57,3 +57,7 @@ export const dailyReports = (workouts: readonly Workout[], range: DateRange) =>
 
 export const describeReport = ({ count, duration_s }: Share) =>
   `${formatCount(count, 'workout')} · ${formatSpan(duration_s)}`;
+
+export function getSecondsWithoutHr({ duration_s, zone_s }: Report): number {
+  return Math.max(0, duration_s - zone_s.reduce((sum, seconds) => sum + seconds, 0));
+}

@@ -102,6 +102,7 @@ export class Tally {
       effort_points: Math.floor(pointMs / MINUTE_MS),
       zone_s: sums.zoneMs.map(toSeconds),
       distance_m: this.route.length > 0 ? Math.round(this.countedTrack().distanceM) : null,
+      route_duration_s: toSeconds(this.countedTrack().durationMs),
     };
   }
 

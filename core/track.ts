@@ -13,6 +13,8 @@ const SILENCE_MS = 10_000;
 export interface RoutePoint extends GpsPoint {
   /** Distance covered from the start of the workout. */
   distance_m: number;
+  /** The time over which `distance_m` was covered. */
+  duration_ms: number;
   /** No line leads here: the point follows a pause or a jump. */
   startsLine: boolean;
 }
@@ -41,6 +43,10 @@ export class Track {
 
   get distanceM(): number {
     return this.route.at(-1)?.distance_m ?? 0;
+  }
+
+  get durationMs(): number {
+    return this.route.at(-1)?.duration_ms ?? 0;
   }
 
   add(fix: GpsPoint): void {
@@ -74,7 +80,9 @@ export class Track {
     const stepM = anchor ? metresBetween(anchor, fix) : 0;
     if (!anchor || stepM >= LEAST_STEP_M) {
       const { t_ms, lat, lon, acc_m } = fix;
-      this.route.push({ t_ms, lat, lon, acc_m, distance_m: this.distanceM + stepM, startsLine: !anchor });
+      const distance_m = this.distanceM + stepM;
+      const duration_ms = this.durationMs + (anchor ? t_ms - anchor.t_ms : 0);
+      this.route.push({ t_ms, lat, lon, acc_m, distance_m, duration_ms, startsLine: !anchor });
     }
     this.last = fix;
     this.runLength += 1;

@@ -1,5 +1,6 @@
+import { classifyActivity } from './activity';
 import type { LiveSession } from './contracts/live';
-import type { Streams, Totals, Workout, WorkoutUpload } from './contracts/workout';
+import type { Streams, Workout, WorkoutUpload } from './contracts/workout';
 import { LIMITS } from './limits';
 import { Refusal } from './refusal';
 import { tidyStreams } from './streams';
@@ -17,17 +18,6 @@ function partOfDay({ started_at, utc_offset_min }: WorkoutUpload): string {
   if (hour < 12) return 'Morning';
   if (hour < 14) return 'Lunchtime';
   return hour < 18 ? 'Afternoon' : 'Evening';
-}
-
-const LEAST_OUTING_M = 200;
-const FASTEST_WALK_M_PER_S = 1.9;
-const FASTEST_RUN_M_PER_S = 4.8;
-
-function activity({ distance_m, duration_s }: Totals): string {
-  if (distance_m === null || distance_m < LEAST_OUTING_M) return 'workout';
-  const speed = distance_m / duration_s;
-  if (speed <= FASTEST_WALK_M_PER_S) return 'walk';
-  return speed <= FASTEST_RUN_M_PER_S ? 'run' : 'ride';
 }
 
 /** What is kept of an upload and what it adds up to, on the phone and on the server alike. */
@@ -51,7 +41,7 @@ export function summarise(
     started_at: upload.started_at,
     ended_at: upload.ended_at,
     utc_offset_min: upload.utc_offset_min,
-    title: upload.title || club?.title || `${partOfDay(upload)} ${activity(totals)}`,
+    title: upload.title || club?.title || `${partOfDay(upload)} ${classifyActivity(totals)}`,
     notes: upload.notes,
     biometrics: upload.biometrics,
     ...totals,

@@ -52,7 +52,7 @@ export function createServices(devices: Devices) {
   /** A recording outlasts its owner's sign-in, but ends when someone else signs in. */
   async function finishOthersRecording(): Promise<void> {
     const owner = recorder.store.getState().workout?.accountId;
-    if (signedIn && owner && owner !== signedIn.data.accountId) await recorder.finish();
+    if (signedIn && owner && owner !== signedIn.data.accountId) await recorder.finishWithoutIdleTime();
   }
 
   session.store.subscribe(({ account }) => {

@@ -6,6 +6,7 @@ import type { ClubSetting } from '@/core/workout';
 export type RecorderQuestion =
   | { topic: 'tooShort' }
   | { topic: 'forgotten'; lastSignalMs: number }
+  | { topic: 'idleGap'; idleMs: number }
   | { topic: 'endUnknown'; latestMs: number }
   | { topic: 'interrupted'; savedMs: number; canResume: boolean; canCountAway: boolean };
 
@@ -25,7 +26,7 @@ export interface RecorderState {
   question: RecorderQuestion | null;
   isDiskFailing: boolean;
   /** Why a GPS workout has no route, or a poor one. */
-  locationFault: 'denied' | 'approximate' | null;
+  locationFault: 'denied' | 'approximate' | 'stopped' | null;
   /** The workout that the last recording became, unless it was discarded. */
   savedId: string | null;
 }
@@ -42,5 +43,7 @@ export const IDLE_RECORDER: RecorderState = {
 
 export const createRecorderStore = () =>
   createStore<RecorderState>(() => ({ ...IDLE_RECORDER, phase: 'loading' }));
+
+export type RecorderStore = ReturnType<typeof createRecorderStore>;
 
 export const isUnderWay = ({ phase }: RecorderState) => phase === 'recording' || phase === 'paused';

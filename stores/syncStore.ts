@@ -10,7 +10,7 @@ export interface SyncFailure {
 export interface SyncState {
   /** Oldest first. */
   waiting: OutboxItem[];
-  sendingId: string | null;
+  sendingIds: string[];
   /** By item id. They are not stored, since every launch tries all items again. */
   failures: Record<string, SyncFailure | undefined>;
   isSyncing: boolean;
@@ -23,7 +23,7 @@ export interface SyncState {
 export const createSyncStore = () =>
   createStore<SyncState>(() => ({
     waiting: [],
-    sendingId: null,
+    sendingIds: [],
     failures: {},
     isSyncing: false,
     fault: null,
@@ -38,12 +38,12 @@ export interface SyncProgress {
 
 /** How far some items have come, taken together. */
 export function progressOf(
-  { waiting, sendingId, failures }: SyncState,
+  { waiting, sendingIds, failures }: SyncState,
   matches: (item: OutboxItem) => boolean,
 ): SyncProgress {
   const items = waiting.filter(matches);
   if (items.length === 0) return { state: 'synced' };
-  if (items.some(({ id }) => id === sendingId)) return { state: 'syncing' };
+  if (items.some(({ id }) => sendingIds.includes(id))) return { state: 'syncing' };
   const failure = items.map(({ id }) => failures[id]).find(Boolean);
   return failure ? { state: 'failed', failure } : { state: 'local' };
 }

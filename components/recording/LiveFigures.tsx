@@ -60,7 +60,7 @@ export function LiveFigures({ hasGps }: { hasGps: boolean }) {
             <LiveStat label="pace /km" read={currentPace} />
             <LiveStat
               label="average /km"
-              read={(totals) => formatPace(totals.duration_s, totals.distance_m ?? 0)}
+              read={(totals) => formatPace(totals.route_duration_s, totals.distance_m ?? 0)}
             />
           </>
         )}

@@ -11,6 +11,7 @@ import { Notice } from '../ui/notice';
 
 const LOCATION_FAULTS = {
   denied: 'Location is off or not allowed, so this is recorded as an indoor workout.',
+  stopped: 'Location is off or no longer allowed, so the route is not being recorded.',
   approximate: 'Only approximate location is allowed. Allow precise location to record a route.',
 };
 

@@ -1,32 +1,26 @@
+import { useState } from 'react';
 import { z } from 'zod';
 import { formatMoment } from '@/core/calendar';
 import { typedNumber } from '@/core/contracts/common';
+import { formatClock, formatSpan } from '@/core/format';
 import { LIMITS } from '@/core/limits';
-import { MINUTE_MS, toInstant } from '@/core/time';
+import { MINUTE_MS, SECOND_MS, toInstant } from '@/core/time';
 import { useCheckedForm } from '@/lib/hooks/useCheckedForm';
 import { useRecorder, useServices, useToday } from '@/lib/hooks/useServices';
 import type { RecordingHead } from '@/lib/recording/log';
+import type { RecorderQuestion } from '@/stores/recorderStore';
 import { Button } from '../ui/button';
-import { ConfirmButton } from '../ui/confirm-button';
-import { Dialog } from '../ui/dialog';
+import { ConfirmDialog, Dialog } from '../ui/dialog';
 import { FormInput } from '../ui/field';
+import { ModalHost } from '../ui/modal-frame';
 
-function DiscardButton() {
-  const { recorder } = useServices();
-  return (
-    <ConfirmButton
-      variant="warning"
-      label="Discard"
-      title="Discard this workout?"
-      message="All that it recorded will be lost."
-      action="Discard it"
-      isDestructive
-      onConfirm={recorder.discard}
-    />
-  );
+interface EndQuestionProps {
+  latestMs: number;
+  startedAt: string;
+  onDiscard(): void;
 }
 
-function EndQuestion({ latestMs, startedAt }: { latestMs: number; startedAt: string }) {
+function EndQuestion({ latestMs, startedAt, onDiscard }: EndQuestionProps) {
   const { recorder } = useServices();
   const isOver = latestMs >= LIMITS.workoutMs;
   const max = Math.ceil(latestMs / MINUTE_MS);
@@ -51,7 +45,7 @@ function EndQuestion({ latestMs, startedAt }: { latestMs: number; startedAt: str
       />
       <Button label="Save workout" onPress={submit} />
       {isOver ? (
-        <DiscardButton />
+        <Button variant="warning" label="Discard" onPress={onDiscard} />
       ) : (
         <Button variant="plain" label="Keep going" onPress={recorder.keepGoing} />
       )}
@@ -59,18 +53,22 @@ function EndQuestion({ latestMs, startedAt }: { latestMs: number; startedAt: str
   );
 }
 
-export function RecorderQuestions({ workout }: { workout: RecordingHead }) {
+interface QuestionDialogProps {
+  workout: RecordingHead;
+  question: RecorderQuestion;
+  onDiscard(): void;
+}
+
+function QuestionDialog({ workout, question, onDiscard }: QuestionDialogProps) {
   const { recorder } = useServices();
-  const question = useRecorder((state) => state.question);
+  const durationS = useRecorder(({ totals }) => totals?.duration_s ?? 0);
   const today = useToday();
   const momentAt = (t_ms: number) =>
     formatMoment(toInstant(Date.parse(workout.started_at) + t_ms), workout.utc_offset_min, today);
 
-  switch (question?.topic) {
-    case undefined:
-      return null;
+  switch (question.topic) {
     case 'endUnknown':
-      return <EndQuestion latestMs={question.latestMs} startedAt={momentAt(0)} />;
+      return <EndQuestion latestMs={question.latestMs} startedAt={momentAt(0)} onDiscard={onDiscard} />;
     case 'tooShort':
       return (
         <Dialog
@@ -87,11 +85,23 @@ export function RecorderQuestions({ workout }: { workout: RecordingHead }) {
       return (
         <Dialog
           title="Did you finish earlier?"
-          message={`Your last heart rate or position: ${momentAt(question.lastSignalMs)}.`}
+          message={`Your last heart rate or movement: ${momentAt(question.lastSignalMs)}.`}
           onClose={recorder.keepGoing}
         >
-          <Button label="End it there" onPress={() => recorder.finish(question.lastSignalMs)} />
+          <Button label="End it there" onPress={recorder.finishWithoutIdleTime} />
           <Button variant="outline" label="End it now" onPress={recorder.finish} />
+          <Button variant="plain" label="Keep going" onPress={recorder.keepGoing} />
+        </Dialog>
+      );
+    case 'idleGap':
+      return (
+        <Dialog
+          title="Did you take a break?"
+          message={`There was no heart rate or movement for ${formatSpan(question.idleMs / SECOND_MS)}.`}
+          onClose={recorder.keepGoing}
+        >
+          <Button label="Count it as a pause" onPress={recorder.finishWithoutIdleTime} />
+          <Button variant="outline" label="Count it as training" onPress={recorder.finish} />
           <Button variant="plain" label="Keep going" onPress={recorder.keepGoing} />
         </Dialog>
       );
@@ -99,7 +109,7 @@ export function RecorderQuestions({ workout }: { workout: RecordingHead }) {
       return (
         <Dialog
           title="Your workout was interrupted"
-          message={`Last saved: ${momentAt(question.savedMs)}. Finish ends it there.${question.canResume ? ' Resume makes the time away a pause.' : ''}`}
+          message={`Last saved: ${momentAt(question.savedMs)}. Finish ends it there, at ${formatClock(durationS)}.${question.canResume ? ' Resume makes the time away a pause.' : ''}`}
         >
           {question.canResume && <Button label="Resume" onPress={recorder.resume} />}
           <Button
@@ -110,8 +120,34 @@ export function RecorderQuestions({ workout }: { workout: RecordingHead }) {
           {question.canCountAway && (
             <Button variant="outline" label="Count the time away" onPress={recorder.countTimeAway} />
           )}
-          <DiscardButton />
+          <Button variant="warning" label="Discard" onPress={onDiscard} />
         </Dialog>
       );
   }
+}
+
+function QuestionFlow(props: Omit<QuestionDialogProps, 'onDiscard'>) {
+  const { recorder } = useServices();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  return (
+    <ModalHost label="Finish the workout">
+      {isDiscarding ? (
+        <ConfirmDialog
+          title="Discard this workout?"
+          message="All that it recorded will be lost."
+          action="Discard it"
+          isDestructive
+          onConfirm={recorder.discard}
+          onClose={() => setIsDiscarding(false)}
+        />
+      ) : (
+        <QuestionDialog {...props} onDiscard={() => setIsDiscarding(true)} />
+      )}
+    </ModalHost>
+  );
+}
+
+export function RecorderQuestions({ workout }: { workout: RecordingHead }) {
+  const question = useRecorder((state) => state.question);
+  return question && <QuestionFlow workout={workout} question={question} />;
 }

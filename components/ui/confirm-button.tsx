@@ -5,7 +5,7 @@ import { ConfirmDialog } from './dialog';
 type Props = Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'icon'> &
   Omit<ComponentProps<typeof ConfirmDialog>, 'onClose'>;
 
-/** A button that asks before it acts. */
+/** A button that opens a confirmation. Inside a dialog, switch dialogs within a `ModalHost` instead. */
 export function ConfirmButton({ label, variant = 'outline', icon, ...dialog }: Props) {
   const [isAsking, setIsAsking] = useState(false);
   return (

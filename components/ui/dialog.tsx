@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeFailure } from '@/lib/api/client';
 import { Button } from './button';
+import { ModalFrame } from './modal-frame';
 import { Notice } from './notice';
 import { Heading, Text } from './text';
 
@@ -19,13 +20,7 @@ interface Props {
 export function Dialog({ title, message, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onClose?.()}
-    >
+    <ModalFrame label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/60">
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -41,7 +36,7 @@ export function Dialog({ title, message, onClose, children }: Props) {
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalFrame>
   );
 }
 

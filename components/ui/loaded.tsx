@@ -1,9 +1,9 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Refusal } from '@/core/refusal';
+
 import { describeFailure } from '@/lib/api/client';
-import type { Loadable } from '@/lib/hooks/queries';
+import { getPermittedData, type Loadable } from '@/lib/hooks/queries';
 import { Notice } from './notice';
 
 export function Skeleton({ height = 120 }: { height?: number }) {
@@ -17,8 +17,10 @@ interface Props<Data> {
 }
 
 /** A query's data, a skeleton, or its failure. Earlier data outlasts a lost connection, not a refusal. */
-export function Loaded<Data>({ query: { data, error, refetch }, skeletonHeight, children }: Props<Data>) {
-  if (data !== undefined && !(error instanceof Refusal)) return children(data);
+export function Loaded<Data>({ query, skeletonHeight, children }: Props<Data>) {
+  const { error, refetch } = query;
+  const data = getPermittedData(query);
+  if (data !== undefined) return children(data);
   if (!error) return <Skeleton height={skeletonHeight} />;
   return (
     <Notice

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { classes } from './classes';
 import { Figure, Text } from './text';
+
+/** Below this width, "1:05:00" at full size is wider than its column. */
+const NARROW_SCREEN_WIDTH = 385;
 
 /** Three to a row, and fewer when the text is large. */
 export function StatGrid({ children }: { children: ReactNode }) {
@@ -17,14 +20,19 @@ export function Stat({
   label: string;
   isCentred?: boolean;
 }) {
+  const { width, fontScale } = useWindowDimensions();
+  // A browser always reports a fontScale of 1, so there the minimum width is in rem.
+  const minWidthClass = fontScale > 1.15 ? 'min-w-[50%]' : 'min-w-[33%] web:min-w-[max(33%,5rem)]';
   return (
     <View
       accessible
       role="group"
       aria-label={`${value} ${label}`}
-      className={classes('min-w-[33%]', isCentred ? 'grow items-center px-1' : 'pr-2')}
+      className={classes(minWidthClass, isCentred ? 'grow items-center px-1' : 'pr-2')}
     >
-      <Figure variant="title">{value}</Figure>
+      <Figure variant="title" className={classes(width < NARROW_SCREEN_WIDTH && 'text-xl')}>
+        {value}
+      </Figure>
       <Text variant="caption" tone="subtle">
         {label}
       </Text>

@@ -47,7 +47,9 @@ interface NumberRule {
 /** A number, or the text of one as people type it: with a decimal comma or stray spaces. */
 export function typedNumber({ label, min, max, unit, decimals = false }: NumberRule) {
   const outOfRange = `${label} must be between ${min} and ${max} ${unit}`;
-  const number = z.number(`${label} must be a number`).min(min, outOfRange).max(max, outOfRange);
+  const describeTypeError = ({ input }: { input: unknown }) =>
+    input ? `${label} must be a number` : `${label} is missing`;
+  const number = z.number({ error: describeTypeError }).min(min, outOfRange).max(max, outOfRange);
   return z.preprocess<unknown, z.ZodNumber, number | string>(
     readTypedNumber,
     decimals ? number : number.int(`${label} must be a whole number`),

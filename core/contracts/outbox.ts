@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { testInputSchema } from './fitnessTest';
-import { workoutEditSchema, workoutSchema } from './workout';
+import { pauseSchema, workoutEditSchema, workoutSchema } from './workout';
 
 const itemSchema = z.object({
   id: z.string(),
@@ -11,7 +11,8 @@ const itemSchema = z.object({
 
 /** A change that waits on the device for the server. An item is written once and never altered. */
 export const outboxItemSchema = z.discriminatedUnion('kind', [
-  itemSchema.extend({ kind: z.literal('upload'), workout: workoutSchema }),
+  // `pauses` is also stored with the samples. This copy keeps the duration right if those are corrupt.
+  itemSchema.extend({ kind: z.literal('upload'), workout: workoutSchema, pauses: z.array(pauseSchema) }),
   itemSchema.extend({ kind: z.literal('edit'), edit: workoutEditSchema }),
   itemSchema.extend({ kind: z.literal('delete') }),
   itemSchema.extend({ kind: z.literal('test'), test: testInputSchema }),

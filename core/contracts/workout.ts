@@ -18,7 +18,7 @@ export const biometricsSchema = z.object({
 });
 export type Biometrics = z.infer<typeof biometricsSchema>;
 
-const pauseSchema = z.object({ from_ms: z.number(), to_ms: z.number() });
+export const pauseSchema = z.object({ from_ms: z.number(), to_ms: z.number() });
 export type Pause = z.infer<typeof pauseSchema>;
 
 const hrSampleSchema = z.object({ t_ms: z.number(), bpm: z.number() });
@@ -77,6 +77,10 @@ export type WorkoutUpload = z.output<typeof workoutUploadSchema>;
 export const workoutEditSchema = z.object({ title: titleSchema.optional(), notes: notesSchema.optional() });
 export type WorkoutEdit = z.infer<typeof workoutEditSchema>;
 
+/** `edit_id` is an idempotency key: a repeated or delayed request cannot overwrite a newer edit. */
+export const workoutPatchSchema = workoutEditSchema.extend({ edit_id: idSchema.optional() });
+export type WorkoutPatch = z.infer<typeof workoutPatchSchema>;
+
 const totalsSchema = z.object({
   duration_s: z.number(),
   avg_hr: z.number().nullable(),
@@ -85,6 +89,8 @@ const totalsSchema = z.object({
   effort_points: z.number(),
   zone_s: z.array(z.number()).length(5),
   distance_m: z.number().nullable(),
+  /** The time over which `distance_m` was measured. GPS may cover only part of a workout. */
+  route_duration_s: z.number(),
 });
 export type Totals = z.infer<typeof totalsSchema>;
 

@@ -30,6 +30,7 @@ export const createState = () => ({
     { id: string; name: string; join_code: string; logo_path: string | null; created_by: string }
   >(),
   sessions: new Map<string, ScheduledSession>(),
+  appliedEditIds: new Set<string>(),
   changes: 0,
 });
 export type State = ReturnType<typeof createState>;

@@ -78,7 +78,10 @@ export const trainingHandlers = [
 
   on(ROUTES.editWorkout, (call) => {
     const { workout, streams } = orNotFound(own(call, call.params.id), 'workout');
-    return workout.deleted ? workout : keep(call.state, { ...workout, ...call.body }, streams);
+    const { edit_id = randomUUID(), ...fields } = call.body;
+    if (workout.deleted || call.state.appliedEditIds.has(edit_id)) return workout;
+    call.state.appliedEditIds.add(edit_id);
+    return keep(call.state, { ...workout, ...fields }, streams);
   }),
 
   on(ROUTES.deleteWorkout, (call) => {

@@ -14,7 +14,7 @@ import { createSignal } from '../signal';
 import type { Records } from '../storage/records';
 import { uploadWorkout } from '../sync/deliver';
 import { createOutbox } from '../sync/outbox';
-import { syncRound } from '../sync/round';
+import { syncChanges, uploadClips } from '../sync/round';
 import { createSyncer } from '../sync/syncer';
 import { SAVE_LOCK } from './clearCaches';
 import type { Session } from './session';
@@ -42,8 +42,16 @@ export function createAccountData(
   const replica = createReplica(records, outbox, devices.clock);
   const journal = createJournal(replica, outbox, call, devices.system);
   const tests = createTestHistory(records.within('tests'), outbox, accountId);
-  const round = () => syncRound({ call, replica, tests, outbox, store, clipFiles: devices.clipFiles });
-  const syncer = createSyncer({ devices, pulse, records, store, outbox, round });
+  const syncContext = { call, replica, tests, outbox, store, clipFiles: devices.clipFiles };
+  const syncer = createSyncer({
+    devices,
+    pulse,
+    records,
+    store,
+    outbox,
+    syncChanges: () => syncChanges(syncContext),
+    uploadClips: () => uploadClips(syncContext),
+  });
 
   const changed = createSignal();
   replica.onChange(changed.emit);

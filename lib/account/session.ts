@@ -3,7 +3,7 @@ import { accountSchema, type Account } from '@/core/contracts/profile';
 import { ROUTES } from '@/core/contracts/routes';
 import { createSessionStore } from '@/stores/sessionStore';
 import type { ApiCall } from '../api/client';
-import { keepTokens, readTokens } from '../api/signedInApi';
+import { createSignedInApi, keepTokens, readStoredTokens, readTokens } from '../api/signedInApi';
 import type { Devices } from '../devices';
 import { ignore } from '../ignore';
 import type { Records } from '../storage/records';
@@ -15,15 +15,25 @@ export type Session = ReturnType<typeof createSession>;
 
 /** Who is signed in. The account is kept on the device, so the app opens without a network. */
 export function createSession(
-  { secrets, locks }: Pick<Devices, 'secrets' | 'locks'>,
+  { secrets, locks, system }: Pick<Devices, 'secrets' | 'locks' | 'system'>,
   records: Records,
   send: ApiCall,
 ) {
   const store = createSessionStore();
   let leaving = Promise.resolve();
 
+  /** Replaces an account record that exists but is corrupt. Rejects while the server is unreachable. */
+  async function refetchCorruptAccount(): Promise<Account | null> {
+    const tokens = (await records.keys()).includes(ACCOUNT_KEY) && (await readStoredTokens(secrets));
+    if (!tokens) return null;
+    const api = createSignedInApi({ secrets, locks }, send, tokens.accountId, ignore);
+    const account = await api.call(ROUTES.readAccount, {});
+    await records.write(ACCOUNT_KEY, account);
+    return account;
+  }
+
   async function readAccount(): Promise<Account | null> {
-    const account = await records.read(ACCOUNT_KEY, accountSchema);
+    const account = (await records.read(ACCOUNT_KEY, accountSchema)) ?? (await refetchCorruptAccount());
     // A keychain that cannot be read just now is no reason to sign anyone out.
     return account && (await readTokens(secrets, account.id).catch(() => true)) ? account : null;
   }
@@ -32,10 +42,10 @@ export function createSession(
     const { account } = store.getState();
     if (!account) return leaving;
     store.setState({ account: null, wasRefused });
-    return (leaving = forget(account.id).catch(ignore));
+    return (leaving = removeAccountData(account.id).catch(ignore));
   }
 
-  async function forget(accountId: string): Promise<void> {
+  async function removeAccountData(accountId: string): Promise<void> {
     await records.remove([ACCOUNT_KEY]);
     await locks.run('tokens', async () => {
       const tokens = await readTokens(secrets, accountId).catch(ignore);
@@ -43,6 +53,7 @@ export function createSession(
       await secrets.clear();
     });
     await clearCaches(records, locks);
+    await system.clearMediaCache?.();
   }
 
   records.onChangeElsewhere((key) => {

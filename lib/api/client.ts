@@ -53,6 +53,7 @@ export function createApiCall(network: Pick<Network, 'origin' | 'transport'>): A
       query?: object;
       body?: unknown;
     };
+    const startMs = Date.now();
     const response = await http
       .request({
         method: route.method,
@@ -64,7 +65,9 @@ export function createApiCall(network: Pick<Network, 'origin' | 'transport'>): A
         signal,
       })
       .catch((error: unknown) => {
-        const isTimeout = isAxiosError(error) && error.code === 'ETIMEDOUT';
+        // Android reports an exceeded `timeout` as a generic network error.
+        const isTimeout =
+          (isAxiosError(error) && error.code === 'ETIMEDOUT') || Date.now() - startMs >= timeoutMs;
         throw isTimeout ? new Unavailable('The server took too long to answer.') : new Offline();
       });
 

@@ -82,10 +82,9 @@ export function followSession(
 
   function onClose(code: number, token: string): void {
     if (code === CLOSE_CODES.signedOut) expiredToken = token;
-    // A trainer who was demoted is put out once, and may come back as a member.
-    const isFinal =
-      code === CLOSE_CODES.unknownSession ||
-      (code === CLOSE_CODES.refused && board.getState().link !== 'live');
+    // A demoted trainer may reconnect as a participant, but not as a watcher.
+    const canRejoin = readEffort !== undefined && board.getState().link === 'live';
+    const isFinal = code === CLOSE_CODES.unknownSession || (code === CLOSE_CODES.refused && !canRejoin);
     if (isFinal) end('refused');
     else retryLater();
   }

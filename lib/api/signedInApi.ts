@@ -12,9 +12,13 @@ const storedTokensSchema = tokenPairSchema.extend({ format: z.literal(1), accoun
 export const keepTokens = (secrets: SecretStore, accountId: string, tokens: TokenPair) =>
   secrets.write(JSON.stringify({ format: 1, accountId, ...tokens }));
 
+export async function readStoredTokens(secrets: SecretStore) {
+  return parseJson(storedTokensSchema, (await secrets.read()) ?? '');
+}
+
 /** Undefined when the device holds no tokens of that account. Rejects when it cannot tell. */
 export async function readTokens(secrets: SecretStore, accountId: string): Promise<TokenPair | undefined> {
-  const tokens = parseJson(storedTokensSchema, (await secrets.read()) ?? '');
+  const tokens = await readStoredTokens(secrets);
   return tokens?.accountId === accountId ? tokens : undefined;
 }
 

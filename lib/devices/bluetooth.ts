@@ -19,6 +19,8 @@ export interface Bluetooth {
   hasOwnChooser: boolean;
   /** With `ask`, the member is asked for any permission that is missing. */
   check(ask: boolean): Promise<BluetoothState>;
+  /** Calls `listener` when Bluetooth is turned on. Only phones need it, as their timers can be suspended. */
+  onPowerOn?(listener: () => void): void;
   /** Looks for heart-rate sensors until the signal is aborted. Gives the state that it ended in. */
   scan(onFound: (sensor: FoundSensor) => void, signal: AbortSignal): Promise<BluetoothState>;
   /** One attempt at a time. On iOS it stays pending until the sensor is in range. */

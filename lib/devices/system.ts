@@ -5,6 +5,8 @@ export interface System {
   /** Until the returned function is called. */
   keepScreenOn(): () => void;
   buzz(): void;
+  /** Deletes cached images and downloaded files. Absent in a browser, which revalidates its cache. */
+  clearMediaCache?(): Promise<void>;
   /** Absent in a browser, which cannot open its own settings. */
   openSettings?(page: 'app' | 'bluetooth' | 'location'): void;
 }

@@ -2,6 +2,7 @@ import { QueryClient, useQuery, type RefetchOptions } from '@tanstack/react-quer
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import type { z } from 'zod';
+import { Refusal } from '@/core/refusal';
 import type { AccountData } from '../account/accountData';
 import { Unavailable } from '../api/client';
 import type { Devices } from '../devices';
@@ -17,6 +18,14 @@ export interface Loadable<Data> {
   data: Data | undefined;
   error: Error | null;
   refetch(options?: RefetchOptions): unknown;
+}
+
+/** Cached data stays visible after a network error, but not after the server has refused access. */
+export function getPermittedData<Data>({
+  data,
+  error,
+}: Pick<Loadable<Data>, 'data' | 'error'>): Data | undefined {
+  return error instanceof Refusal ? undefined : data;
 }
 
 export function createQueryCache(): QueryClient {
@@ -46,12 +55,18 @@ export function keepFresh(cache: QueryClient, data: AccountData, { network, syst
   return () => stops.forEach((stop) => stop());
 }
 
+interface PersistedQueryOptions<Data> {
+  refetchInterval?(data: Data | undefined): number | false;
+  /** False keeps the response off the device's storage. */
+  isPersisted?: boolean;
+}
+
 /** Asks the server, and shows its last answer from the device meanwhile and while offline. */
-export function useRemembered<Schema extends z.ZodType>(
+export function usePersistedQuery<Schema extends z.ZodType>(
   key: string,
   schema: Schema,
   fetch: (() => Promise<z.output<Schema>>) | null,
-  refetchInterval?: (data: z.output<Schema> | undefined) => number | false,
+  { refetchInterval, isPersisted = true }: PersistedQueryOptions<z.output<Schema>> = {},
 ): Loadable<z.output<Schema>> & { isFetching: boolean } {
   const { records } = useSignedIn().data;
   const enabled = fetch !== null;
@@ -66,7 +81,7 @@ export function useRemembered<Schema extends z.ZodType>(
     refetchInterval: (query) => refetchInterval?.(query.state.data) ?? false,
     async queryFn() {
       const answer = await fetch!();
-      await records.writeIfRoom(key, answer).catch(ignore);
+      if (isPersisted) await records.writeIfRoom(key, answer).catch(ignore);
       return answer;
     },
   });

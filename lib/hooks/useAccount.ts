@@ -27,9 +27,17 @@ export function useAccountActions() {
   const { account, data } = useSignedIn();
   const { call } = data.api;
 
+  /** `PUT /profile` replaces every field, so unchanged fields take the server's values, which may be newer. */
+  async function mergeWithServerProfile(values: ProfileInput): Promise<ProfileInput> {
+    const cachedProfile: Record<string, unknown> | null = account.profile;
+    if (!cachedProfile) return values;
+    const changedEntries = Object.entries(values).filter(([field, value]) => value !== cachedProfile[field]);
+    return { ...(await call(ROUTES.readProfile, {})), ...Object.fromEntries(changedEntries) };
+  }
+
   return {
-    async saveProfile(body: ProfileInput, photo: Picture | null): Promise<void> {
-      let profile = await call(ROUTES.saveProfile, { body });
+    async saveProfile(values: ProfileInput, photo: Picture | null): Promise<void> {
+      let profile = await call(ROUTES.saveProfile, { body: await mergeWithServerProfile(values) });
       // During setup the form stays until the photo is in too, so that a refusal can be read.
       if (account.profile) await session.amend(account.id, { profile });
       if (photo)
@@ -44,7 +52,7 @@ export function useAccountActions() {
       call(ROUTES.changePassword, { body }),
 
     async signOut(): Promise<void> {
-      await recorder.finish();
+      await recorder.finishWithoutIdleTime();
       await session.signOut();
     },
 

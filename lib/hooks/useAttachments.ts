@@ -4,7 +4,7 @@ import type { Clip } from '@/core/contracts/clip';
 import type { OutboxItem, OutboxItemOf } from '@/core/contracts/outbox';
 import { ROUTES } from '@/core/contracts/routes';
 import { attachmentsSchema } from '@/core/contracts/workout';
-import { useRemembered } from './queries';
+import { usePersistedQuery } from './queries';
 import { useServices, useSignedIn } from './useServices';
 import { useSyncState } from './useSync';
 
@@ -22,18 +22,22 @@ export const useWaitingClips = (workoutId: string) =>
   useSyncState(({ waiting }) => clipsOf(waiting, workoutId));
 
 /** A workout's comments and clips, asked for again each time that it is opened. */
-export function useAttachments(workoutId: string) {
+export function useAttachments(workoutId: string, memberId?: string) {
   const { api, sync } = useSignedIn().data;
   const params = { id: workoutId };
   const waitingClips = useWaitingClips(workoutId);
   const isOnServer = useSyncState(
     ({ waiting }) => !waiting.some((item) => item.kind === 'upload' && item.id === workoutId),
   );
-  const { data, isFetching, refetch } = useRemembered(
+  const { data, isFetching, refetch } = usePersistedQuery(
     `samples/${workoutId}/attachments`,
     attachmentsSchema,
     isOnServer ? () => api.call(ROUTES.readAttachments, { params }) : null,
-    (known) => (known?.clips.some((clip) => clip.overlay_state === 'queued') ? OVERLAY_POLL_MS : false),
+    {
+      isPersisted: memberId === undefined,
+      refetchInterval: (known) =>
+        known?.clips.some((clip) => clip.overlay_state === 'queued') ? OVERLAY_POLL_MS : false,
+    },
   );
 
   useEffect(

@@ -31,5 +31,6 @@ export function useCheckedForm<Typed extends FieldValues, Checked extends FieldV
     isDirty,
     isDone: isSubmitSuccessful,
     failure: errors.root?.message,
+    hasFieldErrors: Object.keys(errors).some((name) => name !== 'root'),
   };
 }

@@ -4,7 +4,7 @@ import { clubSchema } from '@/core/contracts/club';
 import type { Role } from '@/core/contracts/profile';
 import { ROUTES } from '@/core/contracts/routes';
 import type { Picture } from '../devices/media';
-import { SERVER, useRemembered } from './queries';
+import { SERVER, usePersistedQuery } from './queries';
 import { PICTURE_TIMEOUT_MS } from './useAccount';
 import { usePreference, useOwnProfile, useSignedIn, useToday } from './useServices';
 
@@ -14,7 +14,7 @@ const useThisWeek = () => ({ week_from: weekOf(useToday(), usePreference('weekSt
 export function useClub() {
   const { call } = useSignedIn().data.api;
   const id = useClubId();
-  return useRemembered(
+  return usePersistedQuery(
     `clubs/${id}`,
     clubSchema,
     id ? () => call(ROUTES.readClub, { params: { id } }) : null,

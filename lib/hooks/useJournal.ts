@@ -1,10 +1,18 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type RefetchOptions,
+} from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { selectBenchmark } from '@/core/activity';
 import type { DateRange } from '@/core/calendar';
 import type { Workout } from '@/core/contracts/workout';
 import { searchFor } from '@/core/search';
 import { workoutDate, type LocalDate } from '@/core/time';
 import { findWorkouts, readWeeks } from '../journal/source';
-import { DEVICE, SERVER } from './queries';
+import { DEVICE, SERVER, useRefetchOnFocus } from './queries';
 import { usePreference, useSignedIn } from './useServices';
 
 /** Whose workouts a screen shows: a member's, read-only from the server, or without an id one's own. */
@@ -18,6 +26,17 @@ function useSource(memberId: Whose['memberId']) {
     source: memberId ? data.journalOf(memberId) : data.journal,
     key: memberId ? [SERVER, memberId] : [DEVICE],
   };
+}
+
+/** Refetches a member's workouts whenever the trainer returns to their page. */
+export function useMemberJournalRefresh(memberId: string): void {
+  const queryClient = useQueryClient();
+  useRefetchOnFocus(
+    useCallback(
+      (options?: RefetchOptions) => queryClient.invalidateQueries({ queryKey: [SERVER, memberId] }, options),
+      [queryClient, memberId],
+    ),
+  );
 }
 
 export function useWorkoutsIn(range: DateRange, memberId?: string) {
@@ -36,13 +55,22 @@ export function useLastWorkout(memberId?: string) {
   });
 }
 
+const BENCHMARK_CANDIDATE_COUNT = 20;
+
 export function usePreviousOfKind(workout: Workout, memberId?: string) {
   const { source, key } = useSource(memberId);
   const matches = (other: Workout) => other.kind === workout.kind && other.started_at < workout.started_at;
   return useQuery({
     queryKey: [...key, 'before', workout.id],
     queryFn: async () =>
-      (await findWorkouts(source, { to: workoutDate(workout) }, { limit: 1, matches }))[0] ?? null,
+      selectBenchmark(
+        workout,
+        await findWorkouts(
+          source,
+          { to: workoutDate(workout) },
+          { limit: BENCHMARK_CANDIDATE_COUNT, matches },
+        ),
+      ),
   });
 }
 

@@ -63,7 +63,7 @@ export function createJournal(replica: Replica, outbox: Outbox, call: ApiCall, s
       const isWaiting = (await outbox.items()).some((item) => item.subjectId === id && item.kind !== 'clip');
       if (isWaiting || (await replica.has(id))) return;
       await replica.samples.keepUnsynced(id, streams);
-      await outbox.add({ kind: 'upload', id, subjectId: id, workout });
+      await outbox.add({ kind: 'upload', id, subjectId: id, workout, pauses: streams.pauses });
     },
 
     edit: (subjectId, edit) => outbox.add({ kind: 'edit', id: system.newId(), subjectId, edit }),

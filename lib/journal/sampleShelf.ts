@@ -17,10 +17,14 @@ function toChunks({ pauses, hr_samples, gps_points }: Streams) {
   return Array.from({ length: of }, (_, index) => {
     const part = <Item>(items: Item[]) =>
       items.slice(index * SAMPLES_PER_CHUNK, (index + 1) * SAMPLES_PER_CHUNK);
-    // Every chunk has the pauses, so that a lost chunk does not change the duration.
+
     return {
       of,
-      streams: toPackedText({ pauses, hr_samples: part(hr_samples), gps_points: part(gps_points) }),
+      streams: toPackedText({
+        pauses: index === 0 ? pauses : [],
+        hr_samples: part(hr_samples),
+        gps_points: part(gps_points),
+      }),
     };
   });
 }

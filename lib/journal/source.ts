@@ -1,6 +1,7 @@
 import { shiftDays, weekOf, type DateRange, type WeekStart } from '@/core/calendar';
 import { ROUTES } from '@/core/contracts/routes';
 import type { Streams, Workout } from '@/core/contracts/workout';
+import { Refusal } from '@/core/refusal';
 import { MINUTE_MS, workoutDate, type LocalDate } from '@/core/time';
 import type { ApiCall } from '../api/client';
 
@@ -26,7 +27,11 @@ export function createMemberSources(call: ApiCall): (memberId: string) => Workou
   }
 
   return (user_id) => ({
-    summary: detail,
+    summary: (id) =>
+      detail(id).catch((error: unknown) => {
+        if (error instanceof Refusal && error.status === 404) return null;
+        throw error;
+      }),
     streams: detail,
     async *batches(range) {
       let cursor: string | undefined;

@@ -9,12 +9,15 @@ const FIELDS = [
   ...['id', 'user_id', 'club_id', 'club_name', 'trainer_name', 'source', 'kind', 'live_session_id'],
   ...['started_at', 'ended_at', 'utc_offset_min', 'title', 'notes', 'biometrics', 'deleted'],
   ...['duration_s', 'avg_hr', 'max_hr', 'calories', 'effort_points', 'zone_s', 'distance_m'],
+  'route_duration_s',
 ] as const satisfies (keyof Workout)[];
 
 const storedSchema = z
   .array(z.unknown())
   .transform((values): unknown => Object.fromEntries(FIELDS.map((field, index) => [field, values[index]])))
   .pipe(workoutSchema);
+
+const serialiseSummary = (workout: Workout) => FIELDS.map((field) => workout[field]);
 
 const CURSOR_KEY = 'cursor';
 const SPILL_COUNT = 50;
@@ -35,6 +38,8 @@ export function createSummaryShelf(account: Records) {
   });
   /** Set once some summaries are in memory only: the stored cursor would then skip them next launch. */
   let memoryCursor: { value?: string } | null = null;
+  /** The summaries whose current version is in memory only. */
+  const unpersistedIds = new Set<string>();
   let isDamaged = false;
 
   const keyOf = (workout: Workout) => `${workoutDate(workout)}/${workout.id}`;
@@ -66,12 +71,10 @@ export function createSummaryShelf(account: Records) {
     datesById: (): Promise<ReadonlyMap<string, LocalDate>> => index.get(),
 
     async put(workout: Workout): Promise<void> {
-      await records
-        .write(
-          keyOf(workout),
-          FIELDS.map((field) => workout[field]),
-        )
-        .catch(stopStoringCursor);
+      await records.write(keyOf(workout), serialiseSummary(workout)).catch(() => {
+        unpersistedIds.add(workout.id);
+        return stopStoringCursor();
+      });
       inMemory.set(workout.id, workout);
       (await index.get()).set(workout.id, workoutDate(workout));
     },
@@ -94,11 +97,25 @@ export function createSummaryShelf(account: Records) {
       if (memoryCursor) memoryCursor = { value };
     },
 
+    /** Writes the memory-only summaries and then the cursor. Rejects while the storage is still full. */
+    async persistPending(): Promise<void> {
+      if (memoryCursor?.value === undefined) return;
+      for (const id of unpersistedIds) {
+        const workout = inMemory.get(id);
+        if (workout) await records.writeIfRoom(keyOf(workout), serialiseSummary(workout));
+        unpersistedIds.delete(id);
+      }
+      await account.writeIfRoom(CURSOR_KEY, memoryCursor.value);
+      // A concurrent `spill` may have added ids during that write.
+      if (unpersistedIds.size === 0) memoryCursor = null;
+    },
+
     /** The last way to make room: moves the oldest summaries to memory. The server still has them. */
     async spill(): Promise<boolean> {
       const oldest = (await records.keys()).sort().slice(0, SPILL_COUNT);
       if (oldest.length === 0) return false;
-      await read(oldest.map((key) => key.slice(DATE_LENGTH + 1)));
+      for (const workout of await read(oldest.map((key) => key.slice(DATE_LENGTH + 1))))
+        unpersistedIds.add(workout.id);
       await stopStoringCursor();
       await records.remove(oldest);
       return true;

@@ -1,19 +1,24 @@
+import { IDLE_THRESHOLD_MS } from '@/core/idleTime';
 import { LIMITS } from '@/core/limits';
 import { MINUTE_MS } from '@/core/time';
 import type { RecorderQuestion } from '@/stores/recorderStore';
 import type { Recording } from './recording';
 
 const SHORTEST_WORKOUT_S = 60;
-const FORGOTTEN_AFTER_MS = 30 * MINUTE_MS;
+
 const SHORT_ABSENCE_MS = 10 * MINUTE_MS;
 
-/** What to ask when the member stops, if anything. */
-export function questionAtStop({ totals, position, lastSignalMs }: Recording): RecorderQuestion | null {
+/** Returns the question to ask before saving, or null if there is none. */
+export function getStopQuestion(recording: Recording): RecorderQuestion | null {
+  const { totals, position, lastSignalMs } = recording;
   if (totals.duration_s < SHORTEST_WORKOUT_S) return { topic: 'tooShort' };
-  if (position.t_ms - (lastSignalMs ?? 0) <= FORGOTTEN_AFTER_MS) return null;
-  return lastSignalMs === null
-    ? { topic: 'endUnknown', latestMs: position.t_ms }
-    : { topic: 'forgotten', lastSignalMs };
+  if (position.t_ms - (lastSignalMs ?? 0) > IDLE_THRESHOLD_MS) {
+    return lastSignalMs === null
+      ? { topic: 'endUnknown', latestMs: position.t_ms }
+      : { topic: 'forgotten', lastSignalMs };
+  }
+  const idleMs = recording.findIdleGaps().reduce((sum, gap) => sum + gap.to_ms - gap.from_ms, 0);
+  return idleMs > 0 ? { topic: 'idleGap', idleMs } : null;
 }
 
 /** What to ask about a recording that the app was not running for. Null when it simply carries on. */

@@ -1,6 +1,7 @@
+import { IDLE_THRESHOLD_MS } from '@/core/idleTime';
 import { LIMITS } from '@/core/limits';
 import { Refusal } from '@/core/refusal';
-import { toInstant } from '@/core/time';
+import { MINUTE_MS, toInstant } from '@/core/time';
 import { NO_STREAMS } from '@/core/workout';
 import type { WorkoutUpload } from '@/core/contracts/workout';
 import { createRecorderStore, IDLE_RECORDER, isUnderWay, type RecorderState } from '@/stores/recorderStore';
@@ -9,15 +10,18 @@ import { hasPassed } from '../devices/clock';
 import { ignore } from '../ignore';
 import type { Pulse } from '../pulse';
 import type { Records } from '../storage/records';
-import { createSwitch } from './deviceSwitch';
+
 import { findStoredRecording, type RecordingHead } from './log';
-import { questionAfterAbsence, questionAtStop } from './questions';
+import { getStopQuestion, questionAfterAbsence } from './questions';
 import { Recording } from './recording';
 import type { SensorLink } from './sensorLink';
+import { createTrackingSwitch } from './tracking';
 
 /** With a beat a second and time for the write, at most 5 s is ever unsaved. */
 const SAVE_AFTER_MS = 3000;
 const HAND_OVER_RETRY_MS = 5000;
+/** Recording continues behind a stop question, so an unanswered one becomes outdated. */
+const STOP_QUESTION_TIMEOUT_MS = 2 * MINUTE_MS;
 
 interface Parts {
   devices: Pick<Devices, 'clock' | 'locator' | 'locks' | 'system'>;
@@ -41,12 +45,13 @@ export function createRecorder({
   onDiscard,
 }: Parts) {
   const store = createRecorderStore();
-  const tracking = createSwitch(locator, system);
+  const tracking = createTrackingSwitch({ locator, system }, store);
   let recording: Recording | null = null;
   let releaseLock: (() => void) | null = null;
   let releaseSensor: (() => void) | null = null;
   let saving: Promise<void> = Promise.resolve();
   let handOverAtMs = 0;
+  let stopRequestedAtMs = 0;
 
   const phase = () => store.getState().phase;
 
@@ -55,11 +60,11 @@ export function createRecorder({
     releaseLock = null;
   }
 
-  function publish(change: Partial<RecorderState> = {}): void {
+  function publishState(change: Partial<RecorderState> = {}): void {
     store.setState({ totals: recording?.totals ?? null, workout: recording?.head ?? null, ...change });
-    const isOn = isUnderWay(store.getState());
-    tracking.set(isOn && recording?.head.kind === 'gps');
-    if (isOn) {
+    const isActive = isUnderWay(store.getState());
+    tracking.set(isActive && recording?.head.kind === 'gps');
+    if (isActive) {
       releaseSensor ??= sensor.hold();
     } else {
       releaseSensor?.();
@@ -74,44 +79,55 @@ export function createRecorder({
   }
 
   /** The recording brought up to that time, if it is running. At 24 h it ends here. */
-  function running(nowMs = clock.now()): Recording | null {
+  function advanceRecording(nowMs = clock.now()): Recording | null {
     if (!recording || !isUnderWay(store.getState())) return null;
     if (recording.timeAt(nowMs) < LIMITS.workoutMs) {
       recording.advanceTo(nowMs);
       return recording;
     }
-    if (recording.lastSignalMs !== null) void end(recording, recording.lastSignalMs);
-    else publish({ phase: 'suspended', question: { topic: 'endUnknown', latestMs: LIMITS.workoutMs } });
+    endAtTimeLimit(recording);
     return null;
   }
 
-  /** The recording, if the member can still decide what becomes of it. */
-  const undecided = () => running() ?? (phase() === 'suspended' ? recording : null);
+  function endAtTimeLimit(current: Recording): void {
+    if (current.lastSignalMs !== null) void endWithoutIdleTime(current, LIMITS.workoutMs);
+    else publishState({ phase: 'suspended', question: { topic: 'endUnknown', latestMs: LIMITS.workoutMs } });
+  }
 
-  function carryOn(current: Recording): Promise<void> {
-    publish({ phase: current.position.pausedAtMs === null ? 'recording' : 'paused', question: null });
-    if (running()) publish();
+  function endWithoutIdleTime(current: Recording, latestMs: number): Promise<void> {
+    const lastSignalMs = current.lastSignalMs ?? latestMs;
+    current.pauseIdleGaps();
+    return end(current, latestMs - lastSignalMs > IDLE_THRESHOLD_MS ? lastSignalMs : current.position.t_ms);
+  }
+
+  /** The recording, if the member can still decide what becomes of it. */
+  const undecided = () => advanceRecording() ?? (phase() === 'suspended' ? recording : null);
+
+  async function continueRecording(current: Recording): Promise<void> {
+    if (current.timeAt(clock.now()) >= LIMITS.workoutMs) return endAtTimeLimit(current);
+    publishState({ phase: current.position.pausedAtMs === null ? 'recording' : 'paused', question: null });
+    if (advanceRecording()) publishState();
     return save(current);
   }
 
-  async function close(current: Recording, savedId: string | null): Promise<void> {
+  async function closeRecording(current: Recording, savedId: string | null): Promise<void> {
     await current.erase().catch(ignore);
     recording = null;
     releaseRecordingLock();
-    publish({ ...IDLE_RECORDER, savedId });
+    publishState({ ...IDLE_RECORDER, savedId });
   }
 
   async function end(current: Recording, endMs: number): Promise<void> {
     current.position.endedAtMs = endMs;
-    publish({ phase: 'saving', question: null });
+    publishState({ phase: 'saving', question: null });
     await save(current);
     try {
       await onFinish(current.head, current.toUpload(endMs));
     } catch {
       handOverAtMs = clock.now();
-      return publish({ phase: 'unsaved' });
+      return publishState({ phase: 'unsaved' });
     }
-    await close(current, current.head.id);
+    await closeRecording(current, current.head.id);
   }
 
   /** Takes over what a kill, a reload or a closed tab left behind. Needs the lock. */
@@ -121,36 +137,36 @@ export function createRecorder({
     recording = new Recording(logs, stored);
     const question = questionAfterAbsence(recording, clock.now());
     if (recording.position.endedAtMs !== null) await end(recording, recording.position.endedAtMs);
-    else if (question) publish({ phase: 'suspended', question });
-    else await carryOn(recording);
+    else if (question) publishState({ phase: 'suspended', question });
+    else await continueRecording(recording);
   }
 
-  async function restore(): Promise<void> {
+  async function restoreRecording(): Promise<void> {
     const hasLog = (await logs.keys().catch(() => [])).length > 0;
     releaseLock = hasLog ? await locks.tryHold('recording') : null;
     if (releaseLock) await adoptStored();
     if (phase() !== 'loading') return;
     releaseRecordingLock();
-    publish({ phase: 'idle' });
+    publishState({ phase: 'idle' });
   }
-  const restored = restore();
+  const restored = restoreRecording();
 
   pulse.onBeat((nowMs) => {
     const endedAtMs = recording?.position.endedAtMs ?? 0;
     if (recording && phase() === 'unsaved' && hasPassed(HAND_OVER_RETRY_MS, handOverAtMs, nowMs))
       void end(recording, endedAtMs);
-    const current = running(nowMs);
+    const current = advanceRecording(nowMs);
     if (!current) return;
     if (current.unsavedMs >= SAVE_AFTER_MS) void save(current);
-    publish();
+    publishState(hasPassed(STOP_QUESTION_TIMEOUT_MS, stopRequestedAtMs, nowMs) ? { question: null } : {});
   });
   // Leaving the screen may be the last thing that the app gets to do.
-  system.onVisibilityChange(() => recording && running() && void save(recording));
-  sensor.onReading(({ bpm, nowMs }) => running(nowMs)?.addReading(bpm));
+  system.onVisibilityChange(() => recording && advanceRecording() && void save(recording));
+  sensor.onReading(({ bpm, nowMs }) => advanceRecording(nowMs)?.addReading(bpm));
   locator.onFixes(async (fixes) => {
     // The system can start the app for a batch alone, without any screen.
     if (phase() === 'loading') await restored;
-    running()?.addFixes(fixes);
+    advanceRecording()?.addFixes(fixes);
     pulse.beat();
     await saving;
   });
@@ -182,13 +198,13 @@ export function createRecorder({
       };
       recording = new Recording(logs, { head, streams: NO_STREAMS, nextPage: 0 });
       store.setState({ savedId: null, locationFault: grant === 'precise' ? null : grant });
-      await carryOn(recording);
+      await continueRecording(recording);
     },
 
     async pause(): Promise<void> {
-      const current = running();
+      const current = advanceRecording();
       current?.pause();
-      if (current) await carryOn(current);
+      if (current) await continueRecording(current);
     },
 
     /** After an interruption, the time away becomes a pause. */
@@ -196,27 +212,30 @@ export function createRecorder({
       const current = undecided();
       if (!current) return;
       if (current.timeAt(clock.now()) >= LIMITS.workoutMs)
-        return publish({ question: questionAfterAbsence(current, clock.now()) ?? store.getState().question });
+        return publishState({
+          question: questionAfterAbsence(current, clock.now()) ?? store.getState().question,
+        });
       if (phase() === 'suspended') current.pause();
       current.advanceTo(clock.now());
       current.resume();
-      await carryOn(current);
+      await continueRecording(current);
     },
 
     async countTimeAway(): Promise<void> {
-      if (recording?.lastSignalMs === null && phase() === 'suspended') await carryOn(recording);
+      if (recording?.lastSignalMs === null && phase() === 'suspended') await continueRecording(recording);
     },
 
     /** Saves the workout, unless there is something to ask first. Recording goes on under a question. */
     async stop(): Promise<void> {
-      const current = running();
+      const current = advanceRecording();
       if (!current) return;
-      const question = questionAtStop(current);
-      if (question) publish({ question });
+      const question = getStopQuestion(current);
+      stopRequestedAtMs = clock.now();
+      if (question) publishState({ question });
       else await end(current, current.position.t_ms);
     },
 
-    keepGoing: () => void (running() && publish({ question: null })),
+    keepGoing: () => void (advanceRecording() && publishState({ question: null })),
 
     /** Saves without asking. It ends now, or after an interruption at the last saved moment. */
     async finish(endMs?: number): Promise<void> {
@@ -224,12 +243,18 @@ export function createRecorder({
       if (current) await end(current, endMs ?? current.position.t_ms);
     },
 
+    /** Saves without asking, and leaves out any span of over 30 minutes without heart rate or movement. */
+    async finishWithoutIdleTime(): Promise<void> {
+      const current = undecided();
+      if (current) await endWithoutIdleTime(current, current.position.t_ms);
+    },
+
     async discard(): Promise<void> {
       const current = undecided();
       if (!current) return;
-      publish({ phase: 'saving', question: null });
+      publishState({ phase: 'saving', question: null });
       await onDiscard(current.head).catch(ignore);
-      await close(current, null);
+      await closeRecording(current, null);
     },
   };
 }

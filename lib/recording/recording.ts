@@ -1,6 +1,7 @@
-import type { Streams, Totals, WorkoutUpload } from '@/core/contracts/workout';
+import type { Pause, Streams, Totals, WorkoutUpload } from '@/core/contracts/workout';
 import type { HeartCurve } from '@/core/curve';
 import { usableFix } from '@/core/geo';
+import { findIdleGaps } from '@/core/idleTime';
 import { countLeading } from '@/core/sorted';
 import { tidyStreams } from '@/core/streams';
 import { Tally } from '@/core/tally';
@@ -13,8 +14,7 @@ import { RecordingLog, type Position, type RecordingHead, type StoredRecording }
 export class Recording {
   readonly head: RecordingHead;
   readonly position: Position;
-  /** The time of the newest sample or fix. */
-  lastSignalMs: number | null;
+
   private readonly streams: Streams;
   private readonly tally: Tally;
   private readonly log: RecordingLog;
@@ -31,11 +31,6 @@ export class Recording {
     this.streams = tidyStreams(stored.streams, this.position.t_ms);
     this.tally = Tally.of(this.head.biometrics, this.streams);
     if (this.position.pausedAtMs !== null) this.tally.pause(this.position.pausedAtMs);
-    const newestMs = Math.max(
-      this.streams.hr_samples.at(-1)?.t_ms ?? -1,
-      this.streams.gps_points.at(-1)?.t_ms ?? -1,
-    );
-    this.lastSignalMs = newestMs < 0 ? null : newestMs;
     this.log = new RecordingLog(logs, stored);
     this.oldestUnsavedMs = this.position.t_ms;
   }
@@ -46,6 +41,28 @@ export class Recording {
 
   get route() {
     return this.tally.route;
+  }
+
+  /** The time of the newest sample or movement. The fixes of a stationary phone do not count. */
+  get lastSignalMs(): number | null {
+    const lastSampleMs = this.streams.hr_samples.at(-1)?.t_ms ?? -1;
+    const lastMovementMs = this.route.findLast((point) => !point.startsLine)?.t_ms ?? -1;
+    const newestMs = Math.max(lastSampleMs, lastMovementMs);
+    return newestMs < 0 ? null : newestMs;
+  }
+
+  findIdleGaps(): Pause[] {
+    const signalTimes = [...this.streams.hr_samples, ...this.route].map((signal) => signal.t_ms);
+    return findIdleGaps(
+      signalTimes.sort((a, b) => a - b),
+      this.streams.pauses,
+    );
+  }
+
+  /** Turns the idle gaps into pauses of the saved workout. The live totals are not updated. */
+  pauseIdleGaps(): void {
+    const gaps = this.findIdleGaps();
+    for (const streams of [this.streams, this.log.page]) streams.pauses.push(...gaps);
   }
 
   get unsavedMs(): number {
@@ -67,7 +84,6 @@ export class Recording {
     const sample = { t_ms: this.position.t_ms, bpm };
     if (!this.tally.addSample(sample)) return;
     for (const streams of [this.streams, this.log.page]) streams.hr_samples.push(sample);
-    this.lastSignalMs = sample.t_ms;
   }
 
   addFixes(fixes: readonly Fix[]): void {
@@ -78,7 +94,7 @@ export class Recording {
       const fix = usableFix({ ...place, t_ms: epochMs - originMs });
       if (!fix || !this.tally.addFix(fix)) continue;
       for (const streams of [this.streams, this.log.page]) streams.gps_points.push(fix);
-      this.lastSignalMs = Math.max(this.lastSignalMs ?? 0, fix.t_ms);
+
       this.oldestUnsavedMs = Math.min(this.oldestUnsavedMs, fix.t_ms);
     }
   }

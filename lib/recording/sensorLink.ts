@@ -12,6 +12,7 @@ import { createSwitch } from './deviceSwitch';
 
 const SENSOR_KEY = 'sensor';
 const RETRY_MS = 5000;
+const MAX_IMMEDIATE_RECONNECTS = 5;
 /** Some straps need a few beats before their first packet. */
 const FIRST_PACKET_MS = 10_000;
 const PAIRING_TIMEOUT_MS = 20_000;
@@ -36,12 +37,13 @@ export function createSensorLink(
   const readings = createSignal<{ bpm: number; nowMs: number }>();
   const background = createSwitch(backgroundWork, system);
   /** The connection or the attempt at one. Events of any earlier one are ignored. */
-  let link: { heardAtMs: number; patienceMs: number } | null = null;
+  let link: { lastPacketAtMs: number; timeoutMs: number } | null = null;
   let closing: Promise<void> = Promise.resolve();
   let pairing: { target: Target; sinceMs: number; settle(isPaired: boolean): void } | null = null;
   let attemptAtMs = -Infinity;
   let readingAtMs = 0;
   let holds = 0;
+  let dropsSincePacket = 0;
 
   async function check(ask: boolean): Promise<BluetoothState> {
     const state = await bluetooth.check(ask);
@@ -49,7 +51,7 @@ export function createSensorLink(
     return state;
   }
 
-  function hangUp(): void {
+  function disconnect(): void {
     if (!link) return;
     link = null;
     closing = bluetooth.disconnect();
@@ -57,14 +59,22 @@ export function createSensorLink(
   }
 
   function reconnectNow(): void {
-    hangUp();
+    disconnect();
     attemptAtMs = -Infinity;
     pulse.beat();
   }
 
+  /** Reconnects immediately, because a locked iPhone runs no timer, unless connections keep failing. */
+  function handleDrop(): void {
+    dropsSincePacket += 1;
+    if (dropsSincePacket <= MAX_IMMEDIATE_RECONNECTS) reconnectNow();
+    else disconnect();
+  }
+
   function onPacket(packet: Uint8Array): void {
+    dropsSincePacket = 0;
     const nowMs = clock.now();
-    Object.assign(link!, { heardAtMs: nowMs, patienceMs: SAMPLE_HOLD_MS });
+    Object.assign(link!, { lastPacketAtMs: nowMs, timeoutMs: SAMPLE_HOLD_MS });
     const bpm = parseHeartRatePacket(packet);
     if (bpm !== null) {
       readingAtMs = nowMs;
@@ -75,21 +85,23 @@ export function createSensorLink(
   }
 
   async function connect({ device_id, name }: Target): Promise<void> {
-    const mine = (link = { heardAtMs: 0, patienceMs: Infinity });
+    const attempt = (link = { lastPacketAtMs: 0, timeoutMs: Infinity });
     try {
       await closing;
-      if ((await check(false)) !== 'ready' || link !== mine) throw new Error('Not now');
+      if ((await check(false)) !== 'ready' || link !== attempt) throw new Error('Not now');
       await bluetooth.connect(device_id, {
-        onPacket: (packet) => link === mine && onPacket(packet),
-        onBattery: (batteryPercent) => link === mine && store.setState({ batteryPercent }),
-        // At once, since a locked iPhone runs no timer that could do it later.
-        onDrop: () => link === mine && reconnectNow(),
+        onPacket: (packet) => link === attempt && onPacket(packet),
+        onBattery: (batteryPercent) => link === attempt && store.setState({ batteryPercent }),
+        onDrop: () => link === attempt && handleDrop(),
       });
     } catch {
-      if (link === mine) link = null;
+      if (link === attempt) link = null;
     }
-    if (link !== mine) return;
-    Object.assign(mine, { heardAtMs: clock.now(), patienceMs: Math.min(mine.patienceMs, FIRST_PACKET_MS) });
+    if (link !== attempt) return;
+    Object.assign(attempt, {
+      lastPacketAtMs: clock.now(),
+      timeoutMs: Math.min(attempt.timeoutMs, FIRST_PACKET_MS),
+    });
     const paired = { device_id, name, last_connected: toInstant(clock.now()) };
     store.setState({ paired, isConnected: true });
     endPairing(true);
@@ -101,24 +113,28 @@ export function createSensorLink(
     pairing = null;
   }
 
-  function step(nowMs: number): void {
+  function maintainConnection(nowMs: number): void {
     const { bpm, paired, bluetooth: state } = store.getState();
     if (bpm !== null && hasPassed(SAMPLE_HOLD_MS, readingAtMs, nowMs)) store.setState({ bpm: null });
     if (pairing && hasPassed(PAIRING_TIMEOUT_MS, pairing.sinceMs, nowMs)) {
       endPairing(false);
-      hangUp();
+      disconnect();
     }
-    background.set(holds > 0 && paired !== null && state === 'ready');
+    // The service stays up while Bluetooth is off, because it cannot be restarted from the background.
+    background.set(holds > 0 && paired !== null && (state === 'ready' || state === 'off'));
 
     const target = pairing?.target ?? paired;
-    if (!target || (holds === 0 && !system.isVisible())) return hangUp();
+    if (!target || (holds === 0 && !system.isVisible())) return disconnect();
     // Packets without a reading keep the link; no packets at all mean that it is dead.
-    if (link && hasPassed(link.patienceMs, link.heardAtMs, nowMs)) hangUp();
+    if (link && hasPassed(link.timeoutMs, link.lastPacketAtMs, nowMs)) disconnect();
     if (link || !hasPassed(RETRY_MS, attemptAtMs, nowMs)) return;
     attemptAtMs = nowMs;
     void connect(target);
   }
-  pulse.onBeat(step);
+  pulse.onBeat(maintainConnection);
+  bluetooth.onPowerOn?.(() => {
+    if (!link) reconnectNow();
+  });
 
   return {
     store,
@@ -127,7 +143,7 @@ export function createSensorLink(
 
     async restore(): Promise<void> {
       store.setState({ paired: (await records.read(SENSOR_KEY, sensorSchema).catch(ignore)) ?? null });
-      step(clock.now());
+      maintainConnection(clock.now());
     },
 
     /** Remembers the sensor once it has connected. Otherwise the one from before stays. */
@@ -141,7 +157,7 @@ export function createSensorLink(
 
     async forget(): Promise<void> {
       endPairing(false);
-      hangUp();
+      disconnect();
       store.setState({ paired: null, bpm: null, batteryPercent: null });
       await records.remove([SENSOR_KEY]);
     },
@@ -150,7 +166,7 @@ export function createSensorLink(
     hold(): () => void {
       const count = (change: number) => {
         holds += change;
-        step(clock.now());
+        maintainConnection(clock.now());
       };
       count(1);
       return () => count(-1);

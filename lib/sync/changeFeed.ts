@@ -1,5 +1,6 @@
 import { ROUTES } from '@/core/contracts/routes';
 import type { ApiCall } from '../api/client';
+import { ignore } from '../ignore';
 import type { Replica } from '../journal/replica';
 
 /** Fetches what changed elsewhere. The cursor moves only past what is stored, so a kill skips nothing. */
@@ -12,4 +13,5 @@ export async function pullChanges(call: ApiCall, replica: Replica): Promise<void
     cursor = page.cursor;
     hasMore = page.more;
   }
+  await replica.summaries.persistPending().catch(ignore);
 }

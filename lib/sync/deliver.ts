@@ -47,12 +47,14 @@ export async function deliver(parts: Parts, item: OutboxItem): Promise<void> {
   switch (item.kind) {
     case 'upload': {
       const { streams } = await replica.samples.read(item.subjectId);
-      const stored = await uploadWorkout(call, item.workout, streams);
+      const stored = await uploadWorkout(call, item.workout, { ...streams, pauses: item.pauses });
       await replica.samples.markSynced(stored.id);
       return replica.accept([stored]);
     }
     case 'edit':
-      return replica.accept([await call(ROUTES.editWorkout, { params, body: item.edit })]);
+      return replica.accept([
+        await call(ROUTES.editWorkout, { params, body: { ...item.edit, edit_id: item.id } }),
+      ]);
     case 'delete':
       await call(ROUTES.deleteWorkout, { params });
       return replica.erase([item.subjectId]);

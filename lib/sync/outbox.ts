@@ -13,6 +13,7 @@ export type Outbox = ReturnType<typeof createOutbox>;
 /** What waits for the server. Each item is a record of its own, so tabs never overwrite each other. */
 export function createOutbox(records: Records, store: SyncStore, clipFiles: ClipFiles) {
   const added = createSignal();
+  let corruptIds: string[] = [];
   const waiting = () => store.getState().waiting;
   let turn: Promise<unknown> = Promise.resolve();
 
@@ -25,7 +26,9 @@ export function createOutbox(records: Records, store: SyncStore, clipFiles: Clip
 
   const loaded = loadOnce(() =>
     inTurn(async () => {
-      const items = await records.readMany(await records.keys(), outboxItemSchema);
+      const ids = await records.keys();
+      const items = await records.readMany(ids, outboxItemSchema);
+      corruptIds = ids.filter((_, index) => items[index] === undefined);
       store.setState({
         waiting: items.filter((item) => item !== undefined).sort((a, b) => a.order - b.order),
       });
@@ -40,6 +43,12 @@ export function createOutbox(records: Records, store: SyncStore, clipFiles: Clip
   return {
     items,
     onAdd: added.listen,
+    getCorruptIds: () => corruptIds,
+
+    async removeCorruptItem(id: string): Promise<void> {
+      await records.remove([id]);
+      corruptIds = corruptIds.filter((corruptId) => corruptId !== id);
+    },
 
     reload(): Promise<void> {
       loaded.forget();

@@ -1,4 +1,5 @@
 import type { OutboxItem } from '@/core/contracts/outbox';
+import { ROUTES } from '@/core/contracts/routes';
 import { Refusal } from '@/core/refusal';
 import type { SyncFailure, SyncStore } from '@/stores/syncStore';
 import { describeFailure, Offline } from '../api/client';
@@ -6,10 +7,10 @@ import { pullChanges } from './changeFeed';
 import { deliver } from './deliver';
 import type { Outbox } from './outbox';
 
-type Parts = Parameters<typeof deliver>[0] & { outbox: Outbox; store: SyncStore };
+type SyncContext = Parameters<typeof deliver>[0] & { outbox: Outbox; store: SyncStore };
 
 /** Whether nothing that has to arrive before the item is still waiting. */
-async function isDue({ outbox, replica, store }: Parts, item: OutboxItem): Promise<boolean> {
+async function isDue({ outbox, replica, store }: SyncContext, item: OutboxItem): Promise<boolean> {
   const queue = (await outbox.items()).filter(({ subjectId }) => subjectId === item.subjectId);
   if (!queue.some(({ id }) => id === item.id) || store.getState().failures[item.id]?.isRefusal) return false;
   if (queue.some(({ kind }) => kind === 'delete')) return item.kind === 'delete';
@@ -17,32 +18,56 @@ async function isDue({ outbox, replica, store }: Parts, item: OutboxItem): Promi
   return queue.find(({ kind }) => kind !== 'clip')?.id === item.id;
 }
 
-/** False when an item failed in a way that may pass. Rejects when there is no connection. */
-async function push(parts: Parts, which: (item: OutboxItem) => boolean): Promise<boolean> {
-  const { outbox, store } = parts;
-  let isClear = true;
-  for (const item of (await outbox.items()).filter(which)) {
-    if (!(await isDue(parts, item))) continue;
-    let failure: SyncFailure | undefined;
-    store.setState({ sendingId: item.id });
-    try {
-      await deliver(parts, item);
-      await outbox.remove(({ id }) => id === item.id);
-    } catch (error) {
-      if (error instanceof Offline) throw error;
-      failure = { message: describeFailure(error), isRefusal: error instanceof Refusal };
-      isClear &&= failure.isRefusal;
-    } finally {
-      store.setState(({ failures }) => ({ sendingId: null, failures: { ...failures, [item.id]: failure } }));
-    }
+/** Returns the failure, if any. Throws `Offline` when the server is unreachable for every request. */
+async function sendItem(context: SyncContext, item: OutboxItem): Promise<SyncFailure | undefined> {
+  try {
+    await deliver(context, item);
+    await context.outbox.remove(({ id }) => id === item.id);
+  } catch (error) {
+    // A proxy can reset one large request while smaller ones succeed.
+    if (error instanceof Offline) await context.call(ROUTES.health, {});
+    return { message: describeFailure(error), isRefusal: error instanceof Refusal };
   }
-  return isClear;
 }
 
-/** Sends, fetches, and sends clips last since they are slow. False when something is worth another try. */
-export async function syncRound(parts: Parts): Promise<boolean> {
-  const sentChanges = await push(parts, (item) => item.kind !== 'clip');
-  await pullChanges(parts.call, parts.replica);
-  const sentClips = await push(parts, (item) => item.kind === 'clip');
-  return sentChanges && sentClips;
+/** Sends the due items that match `filter`. Returns false if one of them should be retried. */
+async function pushItems(context: SyncContext, filter: (item: OutboxItem) => boolean): Promise<boolean> {
+  const { outbox, store } = context;
+  let isComplete = true;
+  for (const item of (await outbox.items()).filter(filter)) {
+    if (!(await isDue(context, item))) continue;
+    let failure: SyncFailure | undefined;
+    store.setState(({ sendingIds }) => ({ sendingIds: [...sendingIds, item.id] }));
+    try {
+      failure = await sendItem(context, item);
+      if (failure && !failure.isRefusal) isComplete = false;
+    } finally {
+      store.setState(({ sendingIds, failures }) => ({
+        sendingIds: sendingIds.filter((id) => id !== item.id),
+        failures: { ...failures, [item.id]: failure },
+      }));
+    }
+  }
+  return isComplete;
+}
+
+/** Without its upload item, a workout's edits, clips and samples could never be sent or removed. */
+async function removeCorruptItems({ outbox, replica }: SyncContext): Promise<void> {
+  for (const id of outbox.getCorruptIds()) {
+    if (!(await replica.has(id))) await replica.erase([id]);
+    await outbox.removeCorruptItem(id);
+  }
+}
+
+/** Sends every item except clips, then pulls the change feed. Returns false if an item should be retried. */
+export async function syncChanges(context: SyncContext): Promise<boolean> {
+  const isComplete = await pushItems(context, (item) => item.kind !== 'clip');
+  await pullChanges(context.call, context.replica);
+  await removeCorruptItems(context);
+  return isComplete;
+}
+
+/** Returns false if a clip should be retried. */
+export function uploadClips(context: SyncContext): Promise<boolean> {
+  return pushItems(context, (item) => item.kind === 'clip');
 }

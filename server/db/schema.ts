@@ -161,9 +161,12 @@ export const workouts = pgTable(
     effort_points: integer().notNull(),
     zone_s: jsonb().$type<number[]>().notNull(),
     distance_m: integer(),
+    route_duration_s: integer().notNull(),
     deleted: boolean().notNull(),
     local_date: date().notNull(),
     change_seq: bigint({ mode: 'number' }).notNull(),
+    /** The idempotency keys of the latest edits, newest first. */
+    edit_ids: uuid().array().notNull().default([]),
     /** Pauses, samples and fixes, as `core/packing` writes them. */
     streams: bytes().notNull(),
   },

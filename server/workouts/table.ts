@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import {
   and,
+  arrayContains,
   between,
   desc,
   eq,
@@ -14,7 +16,7 @@ import {
   WORKOUTS_PER_PAGE,
   type Streams,
   type Workout,
-  type WorkoutEdit,
+  type WorkoutPatch,
   type WorkoutListQuery,
 } from '@/core/contracts/workout';
 import { packStreams, unpackStreams } from '@/core/packing';
@@ -24,9 +26,10 @@ import { inTransaction, type Database } from '../db/connection';
 import { clips, comments, workouts } from '../db/schema';
 import { nextChange } from './changeFeed';
 
-const { change_seq: changeSeq, ...givenColumns } = getTableColumns(workouts);
+const { change_seq: changeSeq, edit_ids: editIds, ...givenColumns } = getTableColumns(workouts);
 const { local_date: localDate, streams: packedStreams, ...summary } = givenColumns;
 const { placeholder } = sql;
+const MAX_EDIT_IDS = 50;
 
 const toRow = (workout: Workout, streams: Streams) => ({
   ...workout,
@@ -123,17 +126,18 @@ export function createWorkoutTable(db: Database) {
       };
     },
 
-    /** Undefined when the user has no such workout, or has deleted it. */
-    async edit(userId: string, id: string, edit: WorkoutEdit): Promise<Workout | undefined> {
+    /** Returns undefined if the user has no such workout, has deleted it, or `edit_id` was already applied. */
+    async edit(userId: string, id: string, patch: WorkoutPatch): Promise<Workout | undefined> {
+      const { edit_id = randomUUID(), ...fields } = patch;
       const { writer, change_seq } = nextChange(db, userId);
       const isEditable = and(eq(workouts.id, id), eq(workouts.user_id, userId), not(workouts.deleted));
-      return (
-        await writer
-          .update(workouts)
-          .set({ ...edit, change_seq })
-          .where(isEditable)
-          .returning(summary)
-      )[0];
+      const edit_ids = sql`(array_prepend(${edit_id}::uuid, ${editIds}))[1:${MAX_EDIT_IDS}]`;
+      const [workout] = await writer
+        .update(workouts)
+        .set({ ...fields, change_seq, edit_ids })
+        .where(and(isEditable, not(arrayContains(editIds, [edit_id]))))
+        .returning(summary);
+      return workout;
     },
 
     /** Leaves only a marker. False when the id is someone else's. */

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '@/core/time';
 import { flushPromises, TestDevice } from '../support/TestDevice';
+import { buildFix } from '../support/workouts';
 
 let device;
 
@@ -49,6 +50,44 @@ test('a recording without any signal asks for its end after 24 hours', async () 
   expect(device.recorderState).toMatchObject({ phase: 'suspended', question: { topic: 'endUnknown' } });
 });
 
+test('an unanswered stop question is dismissed after 2 minutes', async () => {
+  await device.startRecording();
+  await device.recorder.stop();
+  await device.advanceSeconds(120);
+  expect(device.recorderState).toMatchObject({ phase: 'recording', question: null });
+});
+
+test('the fixes of a stationary phone do not count as activity', async () => {
+  await device.startRecording({ kind: 'gps' });
+  for (const northM of [0, 100, ...Array(40).fill(101)]) {
+    device.clock.jump(MINUTE_MS);
+    await device.hardware.sendFixes([{ ...buildFix(0, northM), epochMs: device.clock.now() }]);
+  }
+  await device.recorder.stop();
+  expect(device.recorderState.question).toEqual({ topic: 'forgotten', lastSignalMs: 2 * MINUTE_MS });
+});
+
+describe('with 22 idle hours between two minutes of samples', () => {
+  beforeEach(async () => {
+    await device.startRecording();
+    await device.advanceSeconds(60, 160);
+    device.clock.jump(22 * HOUR_MS);
+    device.sendHeartRate(160);
+    await device.advanceSeconds(60, 160);
+  });
+
+  test('stopping asks about the gap', async () => {
+    await device.recorder.stop();
+    expect(device.recorderState.question.topic).toBe('idleGap');
+  });
+
+  test('at 24 hours the workout is saved with the gap as a pause', async () => {
+    device.clock.jump(2 * HOUR_MS);
+    await device.advanceSeconds(1);
+    expect(await device.listWorkouts()).toMatchObject([{ duration_s: 125 }]);
+  });
+});
+
 describe('after 120 s at 160 BPM', () => {
   beforeEach(async () => {
     await device.startRecording();
@@ -90,6 +129,15 @@ describe('after 120 s at 160 BPM', () => {
     device.clock.jump(31 * MINUTE_MS);
     await device.recorder.stop();
     expect(device.recorderState.question).toEqual({ topic: 'forgotten', lastSignalMs: 120_000 });
+  });
+
+  test('a long pause is not an idle gap', async () => {
+    await device.recorder.pause();
+    device.clock.jump(HOUR_MS);
+    await device.recorder.resume();
+    await device.advanceSeconds(10, 160);
+    await device.recorder.stop();
+    expect(device.recorderState.phase).toBe('idle');
   });
 
   test('after 24 hours the workout ends at its last sample', async () => {

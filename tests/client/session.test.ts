@@ -81,3 +81,32 @@ test("a second account does not upload the first account's unsynced work", async
   await device.signIn(api, await api.createUser());
   expect(memoryApi.state.workouts.size).toBe(0);
 });
+
+test('a corrupt account record is fetched again', async ({ device, user }) => {
+  device.storageRows.set('thrum/account', 'corrupt');
+  await device.launch();
+  expect(device.accountId).toBe(user.id);
+});
+
+test('sign-out clears the media cache', async ({ device }) => {
+  const clearMediaCache = vi.fn();
+  Object.assign(device.services.devices.system, { clearMediaCache });
+  await device.services.session.signOut();
+  expect(clearMediaCache).toHaveBeenCalledOnce();
+});
+
+test("another account's sign-in ends a forgotten recording at its last sample", async ({
+  device,
+  api,
+  user,
+}) => {
+  await device.pairSensor();
+  const id = await device.startRecording();
+  await device.advanceSeconds(90, 150);
+  await device.services.session.signOut();
+  device.clock.jump(20 * 3_600_000);
+  await device.signIn(api, await api.createUser());
+  await expect
+    .poll(() => device.services.dataOf(user.id).journal.summary(id))
+    .toMatchObject({ duration_s: 90 });
+});

@@ -95,3 +95,40 @@ test('a corrupt summary is fetched again by the next sync', async ({ device }) =
   await device.accountData.sync.run();
   expect(await device.listWorkouts()).toHaveLength(2);
 });
+
+test('summaries evicted by a temporary write failure are stored again by the next sync', async ({
+  device,
+}) => {
+  for (let count = 0; count < 3; count++) await device.saveWorkout(buildUpload());
+  device.storageLimitChars = 0;
+  await device.startRecording();
+  device.storageLimitChars = Infinity;
+  await device.accountData.sync.run();
+  await device.setOnline(false);
+  await device.launch();
+  expect(await device.listWorkouts()).toHaveLength(3);
+});
+
+test('a workout with corrupt samples uploads with its correct duration', async ({ device }) => {
+  await device.setOnline(false);
+  const id = await device.saveWorkout(buildUpload({ pauses: [{ from_ms: 0, to_ms: 300_000 }] }));
+  device.storageRows.set(device.findStorageKeys(`samples/${id}`)[0], 'corrupt');
+  await device.setOnline(true);
+  expect(await device.listWorkouts()).toMatchObject([{ duration_s: 300 }]);
+});
+
+test('the edits of a corrupt upload item do not stay in the outbox', async ({ device }) => {
+  await device.setOnline(false);
+  const id = await device.saveWorkout(buildUpload());
+  await device.accountData.journal.edit(id, { title: 'Edited' });
+  device.storageRows.set(device.findStorageKeys(`outbox/${id}`)[0], 'corrupt');
+  await device.launch();
+  await device.setOnline(true);
+  expect(device.findStorageKeys('outbox')).toEqual([]);
+});
+
+test('streams that span several chunks are read back unchanged', async ({ device }) => {
+  const upload = buildUpload({ durationS: 9000, pauses: [{ from_ms: 100, to_ms: 900 }] });
+  await device.saveWorkout(upload);
+  expect(upload).toMatchObject(await device.accountData.journal.streams(upload.id));
+});

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { ROUTES } from '@/core/contracts/routes';
-import { recordClip } from '@/lib/recording/clips';
+
 import { progressOf } from '@/stores/syncStore';
 import { stubResponse, test } from '../support/clientSuite';
 import { buildFitnessTest, buildUpload } from '../support/workouts';
@@ -114,21 +114,30 @@ test('five concurrent 401 responses cause one refresh', async ({ device, memoryA
 
 describe('a clip of a running workout', () => {
   async function startRecordingWithClip(device) {
-    const workoutId = await device.startRecording();
-    const shutter = { record: async () => 'file:///clip.mp4' };
-    await recordClip({ ...device.services, outbox: device.accountData.outbox }, shutter, () => {});
+    await device.startRecording();
+    await device.recordClip();
     await device.advanceSeconds(60);
-    return workoutId;
   }
 
   test('uploads after its workout', async ({ device }) => {
     await startRecordingWithClip(device);
     await device.recorder.stop();
-    await device.waitForSync();
+    await expect.poll(() => device.syncState.waiting).toEqual([]);
     expect(device.requests.filter((request) => request.startsWith('POST'))).toEqual([
       'POST /workouts',
       'POST /clips',
     ]);
+  });
+
+  test('does not delay a later workout while it uploads', async ({ device }) => {
+    const { transport } = device.network;
+    device.network.transport = (request) =>
+      request.url === '/clips' ? new Promise(() => {}) : transport(request);
+    await startRecordingWithClip(device);
+    await device.recorder.stop();
+    await expect.poll(() => device.requests).toContain('POST /clips');
+    const laterId = await device.saveWorkout(buildUpload());
+    expect(getProgress(device, laterId).state).toBe('synced');
   });
 
   test('is removed when the workout is discarded', async ({ device }) => {
@@ -139,4 +148,24 @@ describe('a clip of a running workout', () => {
       fileCount: 0,
     });
   });
+});
+
+test('an item whose connection is always reset does not block later items', async ({ device }) => {
+  const { transport } = device.network;
+  device.network.transport = (request) =>
+    request.data?.includes('Oversized') ? Promise.reject(new Error('ECONNRESET')) : transport(request);
+  await device.saveWorkout(buildUpload({ title: 'Oversized' }));
+  const laterId = await device.saveWorkout(buildUpload());
+  expect(getProgress(device, laterId).state).toBe('synced');
+});
+
+test('time offline does not lengthen the backoff of the first server error', async ({ device }) => {
+  await device.setOnline(false);
+  const id = await device.saveWorkout(buildUpload());
+  await device.advanceSeconds(300);
+  const removeStub = stubResponse(device, isUpload, 503, {});
+  await device.setOnline(true);
+  removeStub();
+  await device.advanceSeconds(2);
+  expect(getProgress(device, id).state).toBe('synced');
 });

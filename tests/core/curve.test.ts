@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readingAt, thinCurve } from '@/core/curve';
+import { readingAt, shortenPauses, thinCurve } from '@/core/curve';
 import { buildSamples } from '../support/workouts';
 
 const CURVE_WITH_GAP = {
@@ -36,4 +36,17 @@ test('property: downsampling keeps the peak', () => {
       expect(Math.max(...keptBpms)).toBe(Math.max(...bpms));
     }),
   );
+});
+
+test('shortening a pause shifts the later samples and the end', () => {
+  const curve = shortenPauses(
+    { ...CURVE_WITH_GAP, pauses: [{ from_ms: 60_000, to_ms: 120_000 }] },
+    180_000,
+    10_000,
+  );
+  expect(curve).toMatchObject({
+    endMs: 130_000,
+    pauses: [{ from_ms: 60_000, to_ms: 70_000 }],
+    hr_samples: { 60: { t_ms: 70_000, bpm: 170 } },
+  });
 });

@@ -107,3 +107,8 @@ test('property: zone times equal those of a second-by-second reference', () => {
     }),
   );
 });
+
+test('speed is measured over the part of the workout that GPS covers', () => {
+  const summary = computeSummary({ title: '', durationS: 1800, gps_points: buildStraightTrack(900, 3) });
+  expect(summary).toMatchObject({ distance_m: 2700, route_duration_s: 900, title: 'Morning run' });
+});

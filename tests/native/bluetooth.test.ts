@@ -105,6 +105,20 @@ test('a connection that fails with GATT error 133 is retried', async () => {
   expect(getSensorState().isConnected).toBe(true);
 });
 
+test('a device without the Heart Rate service is not paired', async () => {
+  manager.hasHeartRateService = false;
+  void device.pairSensor();
+  await device.advanceSeconds(20);
+  expect(getSensorState().paired).toBeNull();
+});
+
+test('a monitor that keeps failing causes at most 5 immediate reconnects', async () => {
+  manager.isMonitorFailing = true;
+  void device.pairSensor();
+  await flushPromises();
+  expect(manager.connectCalls).toHaveLength(6);
+});
+
 test('a workout without a sensor starts no foreground service', async () => {
   await device.startRecording();
   await flushPromises();
@@ -140,6 +154,20 @@ describe('with the screen locked and all timers frozen', () => {
     await flushPromises();
     await sendPacketsWithFrozenTimers(21, 180);
     expect(device.recorderState.totals).toMatchObject({ duration_s: 181, zone_s: [0, 0, 0, 104, 20] });
+  });
+
+  test('the sensor reconnects after Bluetooth is turned off and on', async () => {
+    manager.simulateAdapterState('PoweredOff');
+    await flushPromises();
+    manager.simulateAdapterState('PoweredOn');
+    await flushPromises();
+    expect(manager.connectCalls).toHaveLength(2);
+  });
+
+  test('the foreground service keeps running while Bluetooth is off', async () => {
+    manager.simulateAdapterState('PoweredOff');
+    await device.advanceSeconds(10);
+    expect(BackgroundService.isRunning()).toBe(isAndroid);
   });
 
   test('a connectedDevice foreground service runs only on Android', () => {

@@ -103,3 +103,13 @@ test.each([
   await startGpsWorkout();
   expect(device.recorderState.locationFault).toBe(expectedFault);
 });
+
+test('an expired permission is requested once after a relaunch, and its denial is reported', async () => {
+  await startGpsWorkout();
+  Location.startLocationUpdatesAsync.mockRejectedValue(new Error('Not authorized to use location services'));
+  Location.requestForegroundPermissionsAsync.mockClear().mockResolvedValue({ granted: false });
+  await device.launch();
+  await device.advanceSeconds(10);
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(device.recorderState.locationFault).toBe('stopped');
+});

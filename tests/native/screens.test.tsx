@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { AppRoot } from '@/components/shell/AppRoot';
 import { createMemoryApi } from '@/dev/memoryApi';
@@ -105,4 +105,12 @@ test('a screen reader can stop the workout', async () => {
   fireEvent(stopButton, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
   await pressElement('button', 'Stop');
   expect(await screen.findByLabelText('1:30 duration')).toBeOnTheScreen();
+});
+
+test('the sign-out confirmation reuses the native modal of the menu', async () => {
+  await pressElement('button', 'Open menu');
+  const menuModal = screen.UNSAFE_getByType(Modal);
+  await pressElement('button', 'Sign out');
+  await screen.findByText('Sign out?');
+  expect(screen.UNSAFE_getByType(Modal).instance).toBe(menuModal.instance);
 });

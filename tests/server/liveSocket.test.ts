@@ -84,21 +84,21 @@ test('a tick before authentication closes the socket', async ({ server }) => {
   await expect.poll(() => connection.closeCode).toBe(4401);
 });
 
-const MISBEHAVIOURS = {
+const PROTOCOL_VIOLATIONS = {
   'sends invalid JSON': (connection) => connection.socket.send('{'),
   'sends an invalid tick': (connection) => connection.sendTick({ bpm: 999 }),
   'sends an oversized message': (connection) => connection.socket.send('x'.repeat(100_000)),
   'sends 200 ticks at once': (connection) => Array.from({ length: 200 }, () => connection.sendTick()),
 };
 
-test.for(Object.keys(MISBEHAVIOURS))(
+test.for(Object.keys(PROTOCOL_VIOLATIONS))(
   'only the client that %s is disconnected',
   async (name, { server, club }) => {
-    const bystander = await joinSession(server, club.trainer);
-    const offender = await joinSession(server, club.member);
-    MISBEHAVIOURS[name](offender);
-    await expect.poll(() => offender.closeCode).not.toBeNull();
-    expect(bystander.closeCode).toBeNull();
+    const validClient = await joinSession(server, club.trainer);
+    const invalidClient = await joinSession(server, club.member);
+    PROTOCOL_VIOLATIONS[name](invalidClient);
+    await expect.poll(() => invalidClient.closeCode).not.toBeNull();
+    expect(validClient.closeCode).toBeNull();
   },
 );
 

@@ -69,6 +69,14 @@ describe.each(API_IMPLEMENTATIONS)('%s', (_name, startApi) => {
     expect(workout).toMatchObject({ title: 'New title', notes: 'New notes', started_at: upload.started_at });
   });
 
+  test('a repeated edit does not overwrite a newer one', async () => {
+    await postWorkout();
+    const firstEdit = { notes: 'First', edit_id: randomUUID() };
+    await user.fetchBody('PATCH', workoutPath, firstEdit);
+    await user.fetchBody('PATCH', workoutPath, { notes: 'Second', edit_id: randomUUID() });
+    expect(await user.fetchBody('PATCH', workoutPath, firstEdit)).toMatchObject({ notes: 'Second' });
+  });
+
   test('a deleted workout is not listed', async () => {
     await postWorkout();
     await user.fetchBody('DELETE', workoutPath);

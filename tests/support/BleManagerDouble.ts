@@ -5,6 +5,7 @@ const OPERATION_CANCELLED = 2;
 const DEVICE_DISCONNECTED = 201;
 const SERVICES_NOT_DISCOVERED = 303;
 const SERVICE_NOT_FOUND = 302;
+const NOTIFY_CHANGE_FAILED = 403;
 
 /** A double of react-native-ble-plx's `BleManager`. The `simulate…` methods act as the hardware. */
 export class BleManagerDouble {
@@ -20,14 +21,18 @@ export class BleManagerDouble {
   scanCount = 0;
   isScanning = false;
   hasDiscoveredServices = false;
+  hasHeartRateService = true;
+  isMonitorFailing = false;
   pendingConnect = null;
+  stateEvents = createSignal();
   disconnectEvents = createSignal();
   monitorEvents = createSignal();
 
-  onStateChange(listener) {
+  onStateChange(listener, emitCurrentState) {
     // iOS reports Unknown until CoreBluetooth has started.
-    for (const state of ['Unknown', this.adapterState]) void Promise.resolve(state).then(listener);
-    return { remove() {} };
+    const initialStates = emitCurrentState ? ['Unknown', this.adapterState] : [];
+    for (const state of initialStates) void Promise.resolve(state).then(listener);
+    return { remove: this.stateEvents.listen(listener) };
   }
 
   async connectedDevices() {
@@ -58,12 +63,17 @@ export class BleManagerDouble {
     this.hasDiscoveredServices = true;
   }
 
+  async characteristicsForDevice() {
+    if (!this.hasHeartRateService) throw createBleError(SERVICE_NOT_FOUND);
+  }
+
   onDeviceDisconnected(_deviceId, listener) {
     return { remove: this.disconnectEvents.listen(listener) };
   }
 
   monitorCharacteristicForDevice(_deviceId, _serviceUuid, _characteristicUuid, listener) {
     if (!this.hasDiscoveredServices) throw createBleError(SERVICES_NOT_DISCOVERED);
+    if (this.isMonitorFailing) void Promise.resolve(createBleError(NOTIFY_CHANGE_FAILED)).then(listener);
     return {
       remove: this.monitorEvents.listen(({ error, characteristic }) => listener(error, characteristic)),
     };
@@ -78,6 +88,12 @@ export class BleManagerDouble {
     this.hasDiscoveredServices = false;
     this.pendingConnect?.reject(createBleError(OPERATION_CANCELLED));
     throw createBleError(OPERATION_CANCELLED);
+  }
+
+  simulateAdapterState(state) {
+    this.adapterState = state;
+    this.stateEvents.emit(state);
+    if (state === 'PoweredOff') this.disconnectEvents.emit(null);
   }
 
   simulateHeartRate(bpm) {

@@ -2,6 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 import { createManualClock } from '@/dev/devices/clock';
 import { createHeadlessDevices, createMemoryStorage } from '@/dev/devices/headless';
 import { encodePacket } from '@/dev/devices/strap';
+import { readSampleVideo } from '@/dev/sampleUploads';
+import { recordClip } from '@/lib/recording/clips';
 import { createServices } from '@/lib/services';
 import { createSignal } from '@/lib/signal';
 import { PASSWORD } from './api';
@@ -31,12 +33,12 @@ export class TestDevice {
   }
 
   /** Kills the running app, if any, and starts it again. */
-  async launch() {
+  async launch({ writesUntilKill = Infinity } = {}) {
     this.kill();
     this.abortController = new AbortController();
     const { signal } = this.abortController;
     this.killed = new Promise((resolve) => signal.addEventListener('abort', resolve));
-    this.writesUntilKill = Infinity;
+    this.writesUntilKill = writesUntilKill;
     this.networkChanged = createSignal();
     this.visibilityChanged = createSignal();
 
@@ -65,7 +67,8 @@ export class TestDevice {
         },
       },
       clipFiles: {
-        keep: async (clipId, uri) => void this.clipFiles.set(clipId, { uri, part: new Blob(['video']) }),
+        keep: async (clipId, uri) =>
+          void this.clipFiles.set(clipId, { uri, part: new Blob([readSampleVideo()]) }),
         open: async (clipId) => this.clipFiles.get(clipId) ?? null,
         remove: async (clipId) => void this.clipFiles.delete(clipId),
       },
@@ -187,6 +190,11 @@ export class TestDevice {
       ...overrides,
     });
     return this.recorderState.workout.id;
+  }
+
+  async recordClip() {
+    const shutter = { record: async () => 'file:///clip.mp4' };
+    await recordClip({ ...this.services, outbox: this.accountData.outbox }, shutter, () => {});
   }
 
   /** Saves an upload as the recorder does at stop, waits for the sync that follows and returns its id. */

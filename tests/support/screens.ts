@@ -50,7 +50,7 @@ async function runLiveWorkout(app, typeName) {
   await app.advanceClock(760);
 }
 
-/** Every screen. `openScreen` navigates to it, and `readyText` is visible once it has loaded. */
+/** Every screen. `navigate` runs after its path has loaded, and `readyText` is visible once it has loaded. */
 export const SCREENS = [
   { name: 'sign in', path: '/sign-in', readyText: 'Forgot your password?' },
   { name: 'sign up', path: '/sign-up', readyText: 'Create your account' },

@@ -9,7 +9,7 @@ import {
   workoutChangesQuerySchema,
   workoutChangesSchema,
   workoutDetailSchema,
-  workoutEditSchema,
+  workoutPatchSchema,
   workoutListQuerySchema,
   workoutListSchema,
   workoutSchema,
@@ -58,7 +58,7 @@ export const trainingRoutes = {
     path: '/workouts/:id',
     summary: 'Edit title or notes',
     params: idParamsSchema,
-    body: workoutEditSchema,
+    body: workoutPatchSchema,
     reply: workoutSchema,
   },
   deleteWorkout: {

@@ -19,7 +19,7 @@ export const backgroundWork: BackgroundWork = {
       taskDesc: 'Your heart rate is being recorded.',
       taskIcon: { name: 'notification_icon', type: 'drawable' },
       color: BRAND,
-      linkingURI: 'thrum://',
+
       foregroundServiceType: ['connectedDevice'],
     });
   },

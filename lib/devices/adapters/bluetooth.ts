@@ -10,6 +10,7 @@ import {
 } from 'react-native-ble-plx';
 import type { BluetoothState } from '@/stores/sensorStore';
 import { ignore } from '../../ignore';
+import { createSignal } from '../../signal';
 import { BATTERY, HEART_RATE, UNNAMED_SENSOR, type Bluetooth, type SensorEvents } from '../bluetooth';
 import { hasBluetoothPermission } from './bluetoothPermission';
 
@@ -35,10 +36,20 @@ interface Connection {
   subscriptions: Subscription[];
 }
 
+function createManager(onPowerOn: () => void): BleManager {
+  // State restoration lets iOS relaunch a terminated app for its sensor, which then reconnects by id.
+  const manager = new BleManager({ restoreStateIdentifier: 'thrum-sensor', restoreStateFunction: ignore });
+  manager.onStateChange((state) => {
+    if (state === State.PoweredOn) onPowerOn();
+  });
+  return manager;
+}
+
 export function createBluetooth(): Bluetooth {
+  const poweredOn = createSignal();
   let created: BleManager | undefined;
   // Made on first use, since making it is what shows the permission question on iOS.
-  const manager = () => (created ??= new BleManager());
+  const manager = () => (created ??= createManager(poweredOn.emit));
   let current: Connection | null = null;
 
   async function disconnect(): Promise<void> {
@@ -53,16 +64,18 @@ export function createBluetooth(): Bluetooth {
    * On iOS the connect has no timeout, and a failed one is made again at once: a pending connect
    * is the only thing that wakes a locked phone when the strap is back in range.
    */
-  async function reach(connection: Connection, triesLeft: number): Promise<void> {
+  async function connectWithRetries(connection: Connection, triesLeft: number): Promise<void> {
     try {
       await manager().connectToDevice(
         connection.deviceId,
         Platform.OS === 'android' ? { timeout: ANDROID_CONNECT_TIMEOUT_MS } : {},
       );
       await manager().discoverAllServicesAndCharacteristicsForDevice(connection.deviceId);
+      // Rejects if the device lacks the service, as a watch does with broadcast off.
+      await manager().characteristicsForDevice(connection.deviceId, HEART_RATE.service);
     } catch (error) {
       if (current !== connection) throw error;
-      if (triesLeft > 1) return reach(connection, triesLeft - 1);
+      if (triesLeft > 1) return connectWithRetries(connection, triesLeft - 1);
       await disconnect();
       throw error;
     }
@@ -97,6 +110,7 @@ export function createBluetooth(): Bluetooth {
 
   return {
     hasOwnChooser: false,
+    onPowerOn: poweredOn.listen,
     disconnect,
 
     async check(ask) {
@@ -135,7 +149,7 @@ export function createBluetooth(): Bluetooth {
     async connect(deviceId, events) {
       const connection: Connection = { deviceId, subscriptions: [] };
       current = connection;
-      await reach(connection, Platform.OS === 'ios' ? IOS_TRIES : 1);
+      await connectWithRetries(connection, Platform.OS === 'ios' ? IOS_TRIES : 1);
       if (current !== connection) throw new Error('The connection was cancelled');
       listen(connection, events);
     },

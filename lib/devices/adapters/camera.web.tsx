@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Camera, Shutter, ViewfinderProps } from '../media';
 
+/** Preferred, because an iPhone cannot play the default WebM. */
+const H264_MIME_TYPE = 'video/mp4;codecs=avc1,mp4a.40.2';
+
 function openStream(facing: ViewfinderProps['facing']): Promise<MediaStream> {
   const video = { facingMode: facing === 'front' ? 'user' : 'environment', height: 720 };
   return navigator.mediaDevices.getUserMedia({ video, audio: true });
@@ -9,7 +12,10 @@ function openStream(facing: ViewfinderProps['facing']): Promise<MediaStream> {
 const closeStream = (stream: MediaStream) => stream.getTracks().forEach((track) => track.stop());
 
 function shutterFor(stream: MediaStream): Shutter {
-  const recorder = new MediaRecorder(stream);
+  const recorder = new MediaRecorder(
+    stream,
+    MediaRecorder.isTypeSupported(H264_MIME_TYPE) ? { mimeType: H264_MIME_TYPE } : {},
+  );
   return {
     record: (maxMs) =>
       new Promise((resolve, reject) => {

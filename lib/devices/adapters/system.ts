@@ -5,6 +5,7 @@ import { openSettings, sendIntent } from 'expo-linking';
 import { Platform } from 'react-native';
 import { ignore } from '../../ignore';
 import type { System } from '../system';
+import { clearMediaCache } from './mediaCache';
 import { visibility } from './visibility';
 
 const ANDROID_PAGES = {
@@ -12,14 +13,28 @@ const ANDROID_PAGES = {
   location: 'android.settings.LOCATION_SOURCE_SETTINGS',
 };
 
+let screenOnCount = 0;
+
+async function updateKeepAwake(): Promise<void> {
+  // Android keeps the tag of a destroyed Activity, and ignores activation while any tag remains.
+  await deactivateKeepAwake().catch(ignore);
+  if (screenOnCount > 0) await activateKeepAwakeAsync().catch(ignore);
+}
+
+function keepScreenOn(): () => void {
+  screenOnCount += 1;
+  void updateKeepAwake();
+  return () => {
+    screenOnCount -= 1;
+    void updateKeepAwake();
+  };
+}
+
 export const system: System = {
   ...visibility,
   newId: randomUUID,
-  keepScreenOn() {
-    const tag = randomUUID();
-    activateKeepAwakeAsync(tag).catch(ignore);
-    return () => void deactivateKeepAwake(tag).catch(ignore);
-  },
+  keepScreenOn,
+  clearMediaCache,
   buzz: () => void notificationAsync(NotificationFeedbackType.Success).catch(ignore),
   openSettings(page) {
     // iOS lets an app open only its own page.

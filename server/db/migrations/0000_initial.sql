@@ -125,9 +125,11 @@ CREATE TABLE "workouts" (
 	"effort_points" integer NOT NULL,
 	"zone_s" jsonb NOT NULL,
 	"distance_m" integer,
+	"route_duration_s" integer NOT NULL,
 	"deleted" boolean NOT NULL,
 	"local_date" date NOT NULL,
 	"change_seq" bigint NOT NULL,
+	"edit_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"streams" "bytea" NOT NULL
 );
 --> statement-breakpoint

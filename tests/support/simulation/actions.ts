@@ -12,17 +12,23 @@ export function createModel() {
     /** Includes deletions that a kill interrupted, which may or may not take effect. */
     attemptedDeletionIds: new Set(),
     completedDeletionIds: new Set(),
-    completedEdits: [],
+    edits: [],
     completedTestIds: [],
+    workoutIdsWithClip: new Set(),
   };
 }
 
-async function recordWorkout({ device, model }) {
+async function recordWorkout({ device, model, random }) {
   // The kill is postponed until the samples are saved, so that the expected sample count is exact.
   const { writesUntilKill } = device;
   device.writesUntilKill = Infinity;
   await device.recorder.finish();
-  model.recordedIds.add(await device.startRecording());
+  const workoutId = await device.startRecording();
+  model.recordedIds.add(workoutId);
+  if (random() < 0.25) {
+    await device.recordClip();
+    model.workoutIdsWithClip.add(workoutId);
+  }
   await device.pairSensor();
   await device.advanceSeconds(SAMPLES_PER_WORKOUT, 150);
   await device.advanceSeconds(1);
@@ -34,9 +40,15 @@ async function recordWorkout({ device, model }) {
 async function editWorkout({ device, model, random }) {
   const workout = pickFrom(await device.listWorkouts(), random);
   if (!workout) return;
-  const edit = { [pickFrom(['title', 'notes'], random)]: `Text ${random()}` };
-  await device.accountData.journal.edit(workout.id, edit);
-  model.completedEdits.push({ workoutId: workout.id, edit });
+  const edit = {
+    workoutId: workout.id,
+    device,
+    field: pickFrom(['title', 'notes'], random),
+    value: `Text ${random()}`,
+  };
+  model.edits.push(edit);
+  await device.accountData.journal.edit(workout.id, { [edit.field]: edit.value });
+  edit.isCompleted = true;
 }
 
 async function deleteWorkout({ device, model, random }) {

@@ -1,7 +1,7 @@
 import { AxiosError, getAdapter } from 'axios';
 import { pickFrom } from '@/dev/random';
 
-const sendOverHttp = getAdapter('http');
+const forwardRequest = (request) => getAdapter('http')({ ...request, signal: undefined, proxy: false });
 const createNetworkError = () => new AxiosError('Simulated network error', AxiosError.ERR_NETWORK);
 const buildResponse = (request, status, data) => ({ status, data, headers: {}, config: request });
 
@@ -9,17 +9,6 @@ const buildResponse = (request, status, data) => ({ status, data, headers: {}, c
 export function createFaultyTransport(random) {
   const delayedRequests = [];
   const pendingResponses = [];
-
-  async function forwardRequest(request) {
-    const response = await sendOverHttp({ ...request, signal: undefined, proxy: false });
-    if (request.method === 'patch' && response.status === 200) {
-      transport.appliedEdits.push({
-        workoutId: request.url.split('/').at(-1),
-        edit: JSON.parse(request.data),
-      });
-    }
-    return response;
-  }
 
   const faults = {
     async dropRequest() {
@@ -43,8 +32,6 @@ export function createFaultyTransport(random) {
 
   const transport = {
     faultRate: 0,
-    /** The edits that the server accepted, in order. */
-    appliedEdits: [],
     sendRequest(request) {
       const handleRequest =
         random() < transport.faultRate ? pickFrom(Object.values(faults), random) : forwardRequest;
