@@ -6,3 +6,9 @@
 html {
   color-scheme: light dark;
 }
+
+/* The CSS minifier turns Tailwind's placeholder reset into this selector, with a low-contrast grey. */
+input:placeholder-shown,
+textarea:placeholder-shown {
+  color: rgb(var(--subtle));
+}

@@ -12,14 +12,19 @@ import { AuthFrame, EMAIL_INPUT, NEW_PASSWORD_INPUT, PASSWORD_INPUT } from './Au
 function CredentialForm({ isNew }: { isNew?: boolean }) {
   const { send, session } = useServices();
   const route = isNew ? ROUTES.signUp : ROUTES.signIn;
-  const { control, submit, isBusy, failure } = useCheckedForm(
+  const { form, control, submit, isBusy, failure } = useCheckedForm(
     route.body,
     { email: '', password: '' },
     (body) => send(route, { body }).then(session.enter),
   );
   return (
     <>
-      <FormInput control={control} {...EMAIL_INPUT} />
+      <FormInput
+        control={control}
+        {...EMAIL_INPUT}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
       <FormInput
         control={control}
         name="password"

@@ -1,9 +1,15 @@
 import Globe from 'lucide-react-native/icons/globe';
 import User from 'lucide-react-native/icons/user';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { AGE_FAULT, isOfAge, profileInputSchema, suggestedMaxHr } from '@/core/contracts/profile';
+import {
+  AGE_FAULT,
+  isOfAge,
+  profileInputSchema,
+  suggestedMaxHr,
+  type Profile,
+} from '@/core/contracts/profile';
 import { ageOn } from '@/core/time';
 import type { Picture } from '@/lib/devices/media';
 import { useAccountActions } from '@/lib/hooks/useAccount';
@@ -26,14 +32,15 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }) {
   const { saveProfile } = useAccountActions();
   const today = useToday();
   const [photo, setPhoto] = useState<Picture | null>(null);
-  const [hasOwnMaxHr, setHasOwnMaxHr] = useState(
-    profile !== null && profile.max_hr !== suggestedMaxHr(ageOn(profile.birth_date, today)),
-  );
+  const [typedMaxHr, setTypedMaxHr] = useState<string | null>(null);
+  const hasStoredOwnMaxHr =
+    profile !== null && profile.max_hr !== suggestedMaxHr(ageOn(profile.birth_date, today));
+  const hasOwnMaxHr = typedMaxHr === null ? hasStoredOwnMaxHr : typedMaxHr.trim() !== '';
 
   const schema = profileInputSchema.safeExtend({
     birth_date: profileInputSchema.shape.birth_date.refine((date) => isOfAge(date, today), AGE_FAULT),
   });
-  const { form, control, submit, isBusy, isDirty, isDone, failure } = useCheckedForm(
+  const { form, control, submit, isBusy, isDirty, isDone, failure, hasFieldErrors } = useCheckedForm(
     schema,
     profile ?? BLANK,
     (values) => saveProfile(values, photo),
@@ -43,6 +50,17 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }) {
   useEffect(() => {
     if (isDone) onSaved?.();
   }, [isDone, onSaved]);
+
+  const applyRefreshedProfile = useEffectEvent((refreshed: Profile) => {
+    if (!isBusy && !isDone) form.reset(refreshed, { keepDirtyValues: true, keepErrors: true });
+  });
+  useEffect(() => {
+    if (profile) applyRefreshedProfile(profile);
+  }, [profile]);
+
+  function revalidateMaxHr(): void {
+    if (form.getFieldState('max_hr').invalid) void form.trigger('max_hr');
+  }
 
   function setBirthDate(date: string): void {
     birthDate.field.onChange(date);
@@ -88,6 +106,7 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }) {
           name="rest_hr"
           label="Resting HR"
           hint="Your pulse on waking"
+          onChangeText={revalidateMaxHr}
           inputMode="numeric"
           className="flex-1"
         />
@@ -97,11 +116,11 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }) {
           label="Max HR"
           hint="220 − age, or your own"
           inputMode="numeric"
-          onChangeText={(text) => setHasOwnMaxHr(text.trim() !== '')}
+          onChangeText={setTypedMaxHr}
           className="flex-1"
         />
       </View>
-      <Notice isFault message={failure} />
+      <Notice isFault message={hasFieldErrors ? 'Check the fields marked above.' : failure} />
       <Button label="Save profile" isBusy={isBusy} onPress={submit} />
       <Notice icon={Globe} message={`You can also edit this profile on the web, at ${web_url}`} />
       <LeaveGuard isOn={profile !== null && (isDirty || photo !== null) && !isBusy && !isDone} />

@@ -1,3 +1,4 @@
+import { useAccountRefresh } from '@/lib/hooks/useAccount';
 import { Column, goBack, Page } from '../shell/Page';
 import { Text } from '../ui/text';
 import { ProfileForm } from './ProfileForm';
@@ -16,6 +17,7 @@ export function ProfileSetupPage() {
 }
 
 export function ProfileEditPage() {
+  useAccountRefresh();
   return (
     <Page title="Profile">
       <Column>

@@ -1,11 +1,13 @@
 import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
 import { useAccountActions } from '@/lib/hooks/useAccount';
 import { useRecorder } from '@/lib/hooks/useServices';
 import { useSyncState } from '@/lib/hooks/useSync';
 import { describeWaiting } from '../sync/describeWaiting';
-import { ConfirmButton } from '../ui/confirm-button';
+import { Button } from '../ui/button';
+import { ConfirmDialog } from '../ui/dialog';
 
-export function SignOutButton() {
+export function SignOutDialog({ onClose }: { onClose(): void }) {
   const { signOut } = useAccountActions();
   const waiting = useSyncState((state) => describeWaiting(state.waiting));
   const isRecording = useRecorder(({ workout }) => workout !== null);
@@ -18,13 +20,22 @@ export function SignOutButton() {
       ? `${warnings.join(' ')} Unsynced work stays on this device, and uploads when you sign in here again.`
       : 'Your workouts are safe in your account.';
   return (
-    <ConfirmButton
-      icon={LogOut}
-      label="Sign out"
+    <ConfirmDialog
       title="Sign out?"
       message={message}
       action="Sign out"
       onConfirm={signOut}
+      onClose={onClose}
     />
+  );
+}
+
+export function SignOutButton() {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <>
+      <Button variant="outline" icon={LogOut} label="Sign out" onPress={() => setIsDialogOpen(true)} />
+      {isDialogOpen && <SignOutDialog onClose={() => setIsDialogOpen(false)} />}
+    </>
   );
 }

@@ -1,9 +1,9 @@
-import { Fragment, memo, useState } from 'react';
+import { Fragment, memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path, Text as SvgText } from 'react-native-svg';
-import { readingAt, thinCurve, type HeartCurve } from '@/core/curve';
+import { readingAt, thinCurve, type ChartCurve } from '@/core/curve';
 import { formatClock } from '@/core/format';
-import { isPausedAt } from '@/core/pauses';
+import { getActiveMs, getElapsedMs, isPausedAt } from '@/core/pauses';
 import { SECOND_MS } from '@/core/time';
 import { zoneFloorBpm, zoneOf, ZONES } from '@/core/zones';
 import { FONTS } from '@/lib/theme/fonts';
@@ -17,11 +17,12 @@ import { ZoneCurve } from './ZoneCurve';
 const HEIGHT = 180;
 const AXIS = { width: 30, height: 20 };
 const PIXELS_PER_STEP = 2;
+const TOOLTIP_TIMEOUT_MS = 5000;
 
 interface Props {
-  curve: HeartCurve;
+  curve: ChartCurve;
   /** Another workout's curve, drawn thin behind this one. */
-  benchmark?: HeartCurve;
+  benchmark?: ChartCurve;
   spanMs: number;
   maxHr: number;
 }
@@ -51,8 +52,8 @@ const Drawing = memo(function Drawing({ curve, benchmark, spanMs, maxHr, width }
           </SvgText>
         </Fragment>
       ))}
-      {timeTicks(spanMs).map(({ t_ms, label }) => (
-        <SvgText key={t_ms} x={plot.x(t_ms)} y={HEIGHT - 4} {...lettering}>
+      {timeTicks(getActiveMs(curve.pauses, spanMs)).map(({ t_ms, label }) => (
+        <SvgText key={t_ms} x={plot.x(getElapsedMs(curve.pauses, t_ms))} y={HEIGHT - 4} {...lettering}>
           {label}
         </SvgText>
       ))}
@@ -68,18 +69,29 @@ const Drawing = memo(function Drawing({ curve, benchmark, spanMs, maxHr, width }
   );
 });
 
+function describeGap(curve: ChartCurve, t_ms: number): string {
+  if (t_ms > curve.endMs) return 'Finished';
+  return isPausedAt(curve.pauses, t_ms) ? 'Paused' : 'No signal';
+}
+
 function describeMoment({ curve, benchmark, maxHr }: Props, t_ms: number): string {
   const bpm = readingAt(curve, t_ms);
   const benchmarkBpm = benchmark && readingAt(benchmark, t_ms);
-  const gap = isPausedAt(curve.pauses, t_ms) ? 'Paused' : 'No signal';
-  const reading = bpm === null ? gap : `${bpm} BPM · Z${zoneOf(bpm, maxHr)}`;
-  return `${formatClock(t_ms / SECOND_MS)} · ${reading}${benchmarkBpm ? ` · then ${benchmarkBpm}` : ''}`;
+
+  const reading = bpm === null ? describeGap(curve, t_ms) : `${bpm} BPM · Z${zoneOf(bpm, maxHr)}`;
+  return `${formatClock(getActiveMs(curve.pauses, t_ms) / SECOND_MS)} · ${reading}${benchmarkBpm ? ` · then ${benchmarkBpm}` : ''}`;
 }
 
 /** Lies over the plot and gives the reading under a finger or a mouse. */
 function Probe({ width, ...chart }: Props & { width: number }) {
   const [x, setX] = useState<number | null>(null);
   const point = (at: number) => setX(Math.min(width, Math.max(0, at)));
+  useEffect(() => {
+    if (x === null) return;
+    const hideTimer = setTimeout(() => setX(null), TOOLTIP_TIMEOUT_MS);
+    return () => clearTimeout(hideTimer);
+  }, [x]);
+
   return (
     <View
       className="absolute right-0 top-0"
@@ -110,7 +122,8 @@ function Probe({ width, ...chart }: Props & { width: number }) {
   );
 }
 
-export function HeartRateChart({ label, ...chart }: Props & { label: string }) {
+export function HeartRateChart({ label, ...props }: Omit<Props, 'spanMs'> & { label: string }) {
+  const chart = { ...props, spanMs: Math.max(props.curve.endMs, props.benchmark?.endMs ?? 0) };
   return (
     <Measured label={label} height={HEIGHT}>
       {(width) => (

@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
-import { formatSpan } from '@/core/format';
-import type { Report } from '@/core/reports';
+import { formatSpan, wholeMinutes } from '@/core/format';
+import { getSecondsWithoutHr, type Report } from '@/core/reports';
 import { classes } from '../ui/classes';
 import { Figure, Text } from '../ui/text';
 import { zoneShares } from './ZoneBar';
@@ -14,9 +14,19 @@ interface Bar {
   onPress?(): void;
 }
 
+const VALUE_LABEL_HEIGHT = 18;
+
+function ValueLabel({ value }: { value: number }) {
+  if (value === 0) return null;
+  return (
+    <Figure tone="subtle" numberOfLines={1} allowFontScaling={false} className="text-[11px] leading-[16px]">
+      {value}
+    </Figure>
+  );
+}
+
 function Stack({ report, height }: { report: Report; height: number }) {
   const shares = zoneShares(report.zone_s);
-  const withoutHeartRate = report.duration_s - shares.reduce((sum, { seconds }) => sum + seconds, 0);
   return (
     <View
       className="w-full max-w-10 flex-col-reverse overflow-hidden rounded bg-muted"
@@ -25,7 +35,7 @@ function Stack({ report, height }: { report: Report; height: number }) {
       {shares.map(({ zone, seconds, colour }) => (
         <View key={zone} style={{ flexGrow: seconds, backgroundColor: colour }} />
       ))}
-      <View className="bg-border" style={{ flexGrow: Math.max(0, withoutHeartRate) }} />
+      <View className="bg-border" style={{ flexGrow: getSecondsWithoutHr(report) }} />
     </View>
   );
 }
@@ -42,7 +52,7 @@ export function StackedBars({
 }) {
   const longest = Math.max(1, ...bars.map(({ report }) => report.duration_s));
   return (
-    <View className="flex-row gap-1.5">
+    <View className="flex-row gap-1">
       {bars.map(({ label, name, report, isCurrent, onPress }) => {
         const Frame = onPress ? Pressable : View;
         return (
@@ -52,27 +62,25 @@ export function StackedBars({
             role={onPress ? 'button' : 'img'}
             aria-label={`${name}: ${formatSpan(report.duration_s)}, ${report.calories} kcal`}
             {...(onPress && { onPress })}
-            className={classes('flex-1 items-center justify-end gap-1', onPress && 'active:opacity-60')}
+            className={classes('flex-1 items-center gap-1', onPress && 'active:opacity-60')}
           >
             <View
               className="w-full items-center justify-end gap-0.5"
-              style={{ height: height + (showsCalories ? 18 : 0) }}
+              style={{ height: height + VALUE_LABEL_HEIGHT }}
             >
-              {showsCalories && report.calories > 0 && (
-                <Figure tone="subtle" allowFontScaling={false} className="text-[11px] leading-[16px]">
-                  {report.calories}
-                </Figure>
-              )}
+              <ValueLabel value={wholeMinutes(report.duration_s)} />
               <Stack report={report} height={(height * report.duration_s) / longest} />
             </View>
             <Text
               variant="caption"
               tone={isCurrent ? 'accent' : 'subtle'}
-              maxFontSizeMultiplier={1.3}
-              className={classes('text-center', isCurrent && 'font-semibold')}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+              className={classes('text-[11px] leading-[16px]', isCurrent && 'font-semibold')}
             >
-              {label}
+              {label}{' '}
             </Text>
+            {showsCalories && <ValueLabel value={report.calories} />}
           </Frame>
         );
       })}

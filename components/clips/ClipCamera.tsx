@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import Circle from 'lucide-react-native/icons/circle';
 import Square from 'lucide-react-native/icons/square';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { formatClock } from '@/core/format';
 import { LIMITS } from '@/core/limits';
@@ -29,6 +30,12 @@ export function ClipCamera({ maxHr, onFail }: { maxHr: number; onFail(): void })
     mutationFn: (ready: Shutter) => recordClip({ ...services, outbox }, ready, setLengthMs),
   });
 
+  // Unmounting the camera would lose the clip, so going back stops and saves it first.
+  usePreventRemove(take.isPending, () => shutter?.stop());
+  useEffect(() => {
+    if (take.isSuccess) goBack();
+  }, [take.isSuccess]);
+
   return (
     <View className={classes(COLUMN, 'flex-1 gap-3')}>
       <Notice isFault message={take.isError && 'The clip could not be recorded. Try again.'} />
@@ -52,7 +59,7 @@ export function ClipCamera({ maxHr, onFail }: { maxHr: number; onFail(): void })
             icon={Circle}
             label="Record"
             disabled={!shutter}
-            onPress={() => shutter && take.mutate(shutter, { onSuccess: goBack })}
+            onPress={() => shutter && take.mutate(shutter)}
           />
         )}
         <RoundControl

@@ -83,7 +83,7 @@ const missing = (
 );
 
 function ClipOfWorkout({ id, ...rest }: Whose & { id: string; workout: Workout }) {
-  const { clips, isLoading } = useAttachments(rest.workout.id);
+  const { clips, isLoading } = useAttachments(rest.workout.id, rest.memberId);
   const clip = clips.find((listed) => listed.id === id);
   if (clip) return <Playback clip={clip} {...rest} />;
   return isLoading ? <Skeleton height={400} /> : missing;

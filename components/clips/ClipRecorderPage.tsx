@@ -31,7 +31,7 @@ function CameraOrObstacle({ workout }: { workout: RecordingHead }) {
   // Counted once, so that the last clip allowed is not met with this refusal as it ends.
   const [isFull] = useState(useWaitingClips(workout.id).length >= LIMITS.clipsPerWorkout);
   const [hasFailed, setHasFailed] = useState(false);
-  const { data, isError } = useQuery({
+  const { data, isError, refetch } = useQuery({
     queryKey: ['camera'],
     queryFn: camera.request,
     gcTime: 0,
@@ -48,6 +48,7 @@ function CameraOrObstacle({ workout }: { workout: RecordingHead }) {
         {state === 'denied' && system.openSettings && (
           <Button label="Open settings" onPress={() => system.openSettings?.('app')} />
         )}
+        {state === 'denied' && <Button variant="outline" label="Try again" onPress={refetch} />}
         <Button variant="outline" label="Back to the workout" onPress={goBack} />
       </EmptyState>
     </Column>

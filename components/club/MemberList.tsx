@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import type { Member } from '@/core/contracts/club';
 import { searchFor } from '@/core/search';
-import { useRefetchOnFocus } from '@/lib/hooks/queries';
+import { getPermittedData, useRefetchOnFocus } from '@/lib/hooks/queries';
 import { useMembers } from '@/lib/hooks/useClub';
 import { COLUMN } from '../shell/Page';
 import { Avatar } from '../ui/avatar';
@@ -25,7 +25,7 @@ export function MemberList({ children, describe, onOpen }: Props) {
   const isFound = searchFor(search);
   return (
     <FlatList
-      data={query.data?.filter(({ name }) => isFound(name))}
+      data={getPermittedData(query)?.filter(({ name }) => isFound(name))}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <Row

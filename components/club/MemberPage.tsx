@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useMember } from '@/lib/hooks/useClub';
+import { useMemberJournalRefresh } from '@/lib/hooks/useJournal';
 import { TrainingCards } from '../dashboard/TrainingCards';
 import { TestHistoryCard } from '../fitness/TestHistoryCard';
 import { JOURNAL_VIEW_NAMES, JOURNAL_VIEWS } from '../journal/JournalTab';
@@ -37,6 +38,7 @@ export function MemberPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const [view, setView] = useState<keyof typeof VIEWS>('dashboard');
   const Shown = VIEWS[view];
+  useMemberJournalRefresh(id);
   return (
     <Page title={useMember(id).data?.name ?? 'Member'}>
       <TopTabs

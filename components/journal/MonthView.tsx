@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatDate, formatNearDate, isWithin, monthOf, shiftMonths } from '@/core/calendar';
 import { reportOf } from '@/core/reports';
 import { workoutDate, type LocalDate } from '@/core/time';
+import { getPermittedData } from '@/lib/hooks/queries';
 import { useWorkoutsIn, type Whose } from '@/lib/hooks/useJournal';
 import { useToday } from '@/lib/hooks/useServices';
 import { Column } from '../shell/Page';
@@ -22,7 +23,8 @@ export function MonthView({ memberId }: Whose) {
   const [isPicking, setIsPicking] = useState(false);
   const month = monthOf(place.month ?? today);
   const query = useWorkoutsIn(month, memberId);
-  const workouts = query.data ?? [];
+  const loadedWorkouts = getPermittedData(query);
+  const workouts = loadedWorkouts ?? [];
   const { bySource } = reportOf(workouts);
   // Another month opens on its last workout, so that there is something under the calendar.
   const chosen =
@@ -53,7 +55,7 @@ export function MonthView({ memberId }: Whose) {
             <View key={source} className="flex-row items-center gap-1.5">
               <SourceMark source={source} />
               <Text variant="caption" tone="subtle">
-                {SOURCE_NAMES[source]} {bySource[source].count}
+                {SOURCE_NAMES[source]} {loadedWorkouts && bySource[source].count}
               </Text>
             </View>
           ))}

@@ -4,6 +4,7 @@ import { FlatList, View } from 'react-native';
 import { formatWeek } from '@/core/calendar';
 import { formatCount } from '@/core/format';
 import { describeReport, reportOf } from '@/core/reports';
+import { getPermittedData } from '@/lib/hooks/queries';
 import { useJournalWeeks, type JournalFilter, type Whose } from '@/lib/hooks/useJournal';
 import { useToday } from '@/lib/hooks/useServices';
 import type { JournalWeek } from '@/lib/journal/source';
@@ -47,7 +48,7 @@ export function WeekList({ memberId }: Whose) {
 
   return (
     <FlatList
-      data={query.data?.flatMap((week) => [week, ...week.workouts])}
+      data={getPermittedData(query)?.flatMap((week) => [week, ...week.workouts])}
       keyExtractor={(item) => ('id' in item ? item.id : item.from)}
       renderItem={({ item }) => (
         <View className="pb-3">

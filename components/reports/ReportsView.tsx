@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { formatDate, formatWeek, shiftDays, weekOf, weeksCovering, type DateRange } from '@/core/calendar';
 import type { Workout } from '@/core/contracts/workout';
-import { describeReport, reportsFor } from '@/core/reports';
+import { formatSpan } from '@/core/format';
+import { describeReport, getSecondsWithoutHr, reportsFor } from '@/core/reports';
 import { useWorkoutsIn, type Whose } from '@/lib/hooks/useJournal';
 import { usePreference, useToday } from '@/lib/hooks/useServices';
 import { StackedBars } from '../charts/StackedBars';
@@ -28,9 +30,10 @@ interface Props {
 function WeekReport({ weeks, workouts, onStepBack }: Props) {
   const reports = reportsFor(workouts, weeks);
   const [before, report] = [reports.at(-2)!, reports.at(-1)!];
+  const secondsWithoutHr = getSecondsWithoutHr(report);
   const key = (
     <Text variant="caption" tone="subtle">
-      time by zone, with kcal
+      minutes above, kcal below
     </Text>
   );
   const weekBars = reports.map((week, index) => ({
@@ -56,6 +59,14 @@ function WeekReport({ weeks, workouts, onStepBack }: Props) {
       <Card title="By day" aside={key}>
         <DayBars isDetailed week={report} workouts={workouts} />
         <ZoneTable zone_s={report.zone_s} />
+        {secondsWithoutHr >= 60 && (
+          <View className="flex-row items-center gap-1.5">
+            <View className="h-3 w-3 rounded-sm bg-border" />
+            <Text variant="caption" tone="subtle">
+              {formatSpan(secondsWithoutHr)} without heart rate
+            </Text>
+          </View>
+        )}
       </Card>
       <Card title="Against the week before">
         <ReportFigures report={report} since={before} />

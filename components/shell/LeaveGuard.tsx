@@ -1,7 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState } from 'react';
+import { useBrowserBackGuard } from '@/lib/hooks/useBrowserBackGuard';
 import { ConfirmDialog } from '../ui/dialog';
+import { goBack } from './Page';
 
 interface Props {
   isOn: boolean;
@@ -16,9 +18,13 @@ export function LeaveGuard({
   message = 'What you typed will be lost.',
 }: Props) {
   const navigation = useNavigation();
-  const [held, setHeld] = useState<NavigationAction | null>(null);
-  usePreventRemove(isOn, ({ data }) => setHeld(data.action));
-  if (!held) return null;
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isOn, ({ data }) => setPendingAction(data.action));
+  useBrowserBackGuard(isOn, goBack);
+  if (!pendingAction) return null;
+
+  // `dispatch` would set `source` to this route, which a parent navigator cannot resolve.
+  const leavePage = () => navigation.dispatch({ source: undefined, ...pendingAction });
   return (
     <ConfirmDialog
       title={title}
@@ -26,8 +32,8 @@ export function LeaveGuard({
       action="Leave"
       cancel="Stay"
       isDestructive
-      onConfirm={() => navigation.dispatch(held)}
-      onClose={() => setHeld(null)}
+      onConfirm={leavePage}
+      onClose={() => setPendingAction(null)}
     />
   );
 }

@@ -2,16 +2,18 @@ import { router, type ErrorBoundaryProps } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import HeartCrack from 'lucide-react-native/icons/heart-crack';
 import { View } from 'react-native';
+import { useHomePath } from '@/lib/hooks/useHomePath';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Column, Page } from './Page';
 
 export function MissingPage({ title = 'This page does not exist', hint }: { title?: string; hint?: string }) {
+  const homePath = useHomePath();
   return (
     <Page title="Not found">
       <Column>
         <EmptyState icon={Compass} title={title} hint={hint}>
-          <Button label="Go to the start" onPress={() => router.dismissTo('/')} />
+          <Button label="Go to the start" onPress={() => router.dismissTo(homePath)} />
         </EmptyState>
       </Column>
     </Page>

@@ -4,6 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHomePath } from '@/lib/hooks/useHomePath';
 import { IconButton } from '../ui/button';
 import { classes } from '../ui/classes';
 import { Heading } from '../ui/text';
@@ -13,7 +14,8 @@ import { HeaderBar } from './HeaderBar';
 export const COLUMN = 'w-full max-w-2xl self-center p-4';
 
 /** A page opened by its address has nothing behind it. */
-export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+const goBackOrReplace = (path: string) => (router.canGoBack() ? router.back() : router.replace(path));
+export const goBack = () => goBackOrReplace('/');
 
 /** The page's content, under the browser tab's title. */
 export function Main({ title, children }: { title: string; children: ReactNode }) {
@@ -55,9 +57,13 @@ interface Props {
 /** A page above the tabs. */
 export function Page({ title, back = { icon: ChevronLeft, label: 'Back' }, right, children }: Props) {
   const { bottom } = useSafeAreaInsets();
+  const homePath = useHomePath();
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
-      <HeaderBar left={back && <IconButton {...back} onPress={goBack} />} right={right}>
+      <HeaderBar
+        left={back && <IconButton {...back} onPress={() => goBackOrReplace(homePath)} />}
+        right={right}
+      >
         <Heading level={1} numberOfLines={2} maxFontSizeMultiplier={1.4} className="text-center leading-6">
           {title}
         </Heading>

@@ -43,11 +43,16 @@ export function RootNavigator() {
         <Stack.Protected guard={isMember}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="(account)" />
-          <Stack.Screen name="(club)" />
-          <Stack.Screen name="workouts/[id]" />
+
+          {/* On iOS, a full-screen back swipe would conflict with dragging across the chart. */}
+          <Stack.Screen name="workouts/[id]" options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen name="clips/[id]" />
-          <Stack.Screen name="members/[id]" />
+
           <Stack.Screen name="fitness-test" />
+        </Stack.Protected>
+        <Stack.Protected guard={isMember && account?.profile?.role !== 'member'}>
+          <Stack.Screen name="(club)" />
+          <Stack.Screen name="members/[id]" />
         </Stack.Protected>
         <Stack.Protected guard={!account}>
           <Stack.Screen name="(auth)" />

@@ -46,7 +46,11 @@ export function TabShell() {
       <HeaderBar left={<Menu />} right={<SensorButton />}>
         <Wordmark />
       </HeaderBar>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs
+        backBehavior="history"
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name} />
         ))}

@@ -57,7 +57,7 @@ function CommentForm({ onSend }: { onSend(body: { body: string }): Promise<unkno
 }
 
 export function AttachmentCards({ workoutId, memberId }: Whose & { workoutId: string }) {
-  const { clips, comments, addComment } = useAttachments(workoutId);
+  const { clips, comments, addComment } = useAttachments(workoutId, memberId);
   return (
     <>
       {clips.length > 0 && (

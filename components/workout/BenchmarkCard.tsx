@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { formatNearDate } from '@/core/calendar';
 import type { Workout } from '@/core/contracts/workout';
+import { shortenPauses } from '@/core/curve';
 import { formatChange, formatClock, formatKilometres } from '@/core/format';
 import { elapsedMsOf, workoutDate } from '@/core/time';
 import { usePreviousOfKind, useStreams, type Whose } from '@/lib/hooks/useJournal';
@@ -29,7 +30,7 @@ type Pair = Whose & { workout: Workout; benchmark: Workout };
 function BothCurves({ workout, benchmark, memberId }: Pair) {
   const curve = useStreams(workout.id, memberId).data;
   const other = useStreams(benchmark.id, memberId);
-  const spanMs = Math.max(elapsedMsOf(workout), elapsedMsOf(benchmark));
+
   if (!curve) return null;
   return (
     <Loaded query={other} skeletonHeight={208}>
@@ -37,9 +38,8 @@ function BothCurves({ workout, benchmark, memberId }: Pair) {
         <>
           <HeartRateChart
             label="Both heart-rate curves"
-            curve={curve}
-            benchmark={otherCurve}
-            spanMs={spanMs}
+            curve={shortenPauses(curve, elapsedMsOf(workout), 0)}
+            benchmark={shortenPauses(otherCurve, elapsedMsOf(benchmark), 0)}
             maxHr={workout.biometrics.max_hr}
           />
           <Text variant="caption" tone="subtle">

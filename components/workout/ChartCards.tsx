@@ -2,6 +2,7 @@ import HeartOff from 'lucide-react-native/icons/heart-off';
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { Streams, Workout } from '@/core/contracts/workout';
+import { shortenPauses } from '@/core/curve';
 import { formatClock } from '@/core/format';
 import { routeLines, routeOf } from '@/core/route';
 import { elapsedMsOf, SECOND_MS } from '@/core/time';
@@ -14,10 +15,30 @@ import { EmptyState } from '../ui/empty-state';
 import { Loaded } from '../ui/loaded';
 import { Text } from '../ui/text';
 
+/** The widest that a pause is drawn, as a share of the workout's duration. */
+const MAX_PAUSE_SHARE = 0.1;
+
 interface Props {
   workout: Workout;
   streams: Loadable<Streams>;
 }
+
+const RecordedCurve = memo(function RecordedCurve({
+  workout,
+  streams,
+}: {
+  workout: Workout;
+  streams: Streams;
+}) {
+  const maxPauseMs = MAX_PAUSE_SHARE * workout.duration_s * SECOND_MS;
+  return (
+    <HeartRateChart
+      label={`Heart-rate chart: average ${workout.avg_hr}, highest ${workout.max_hr}`}
+      curve={shortenPauses(streams, elapsedMsOf(workout), maxPauseMs)}
+      maxHr={workout.biometrics.max_hr}
+    />
+  );
+});
 
 export function HeartRateCard({ workout, streams }: Props) {
   if (workout.avg_hr === null) {
@@ -44,14 +65,7 @@ export function HeartRateCard({ workout, streams }: Props) {
   return (
     <Card title="Heart rate" aside={pauseKey}>
       <Loaded query={streams} skeletonHeight={180}>
-        {(curve) => (
-          <HeartRateChart
-            label={`Heart-rate chart: average ${workout.avg_hr}, highest ${workout.max_hr}`}
-            curve={curve}
-            spanMs={spanMs}
-            maxHr={workout.biometrics.max_hr}
-          />
-        )}
+        {(curve) => <RecordedCurve workout={workout} streams={curve} />}
       </Loaded>
       <ZoneTable zone_s={workout.zone_s} />
     </Card>

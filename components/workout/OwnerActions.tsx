@@ -8,6 +8,7 @@ import { useSignedIn } from '@/lib/hooks/useServices';
 import { Button, IconButton } from '../ui/button';
 import { ActionDialog, ConfirmDialog, Dialog } from '../ui/dialog';
 import { FormInput } from '../ui/field';
+import { ModalHost } from '../ui/modal-frame';
 
 const formSchema = workoutEditSchema
   .required()
@@ -16,7 +17,8 @@ const formSchema = workoutEditSchema
 function EditDialog({ workout, onClose }: { workout: Workout; onClose(): void }) {
   const { journal } = useSignedIn().data;
   const [opened] = useState({ title: workout.title, notes: workout.notes });
-  const { control, submit, isBusy, failure } = useCheckedForm(
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const { control, submit, isBusy, isDirty, failure } = useCheckedForm(
     formSchema,
     opened,
     async ({ title, notes }) => {
@@ -29,6 +31,16 @@ function EditDialog({ workout, onClose }: { workout: Workout; onClose(): void })
       onClose();
     },
   );
+
+  if (isConfirmingClose) {
+    const resumeEditing = () => setIsConfirmingClose(false);
+    return (
+      <Dialog title="Discard your changes?" onClose={resumeEditing}>
+        <Button label="Keep editing" onPress={resumeEditing} />
+        <Button variant="warning" label="Discard changes" onPress={onClose} />
+      </Dialog>
+    );
+  }
   return (
     <ActionDialog
       title="Edit workout"
@@ -36,7 +48,7 @@ function EditDialog({ workout, onClose }: { workout: Workout; onClose(): void })
       submit={submit}
       isBusy={isBusy}
       failure={failure}
-      onClose={onClose}
+      onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}
     >
       <FormInput control={control} name="title" label="Title" />
       <FormInput control={control} name="notes" label="Notes" multiline placeholder="How did it feel?" />
@@ -50,28 +62,37 @@ export function OwnerActions({ workout, onDelete }: { workout: Workout; onDelete
   return (
     <>
       <IconButton icon={Ellipsis} label="Edit or delete" onPress={() => setOpen('menu')} />
-      {open === 'menu' && (
-        <Dialog title={workout.title} onClose={close}>
-          <Button
-            variant="outline"
-            icon={Pencil}
-            label="Edit title and notes"
-            onPress={() => setOpen('edit')}
-          />
-          <Button variant="outline" icon={Trash} label="Delete workout" onPress={() => setOpen('delete')} />
-          <Button variant="plain" label="Cancel" onPress={close} />
-        </Dialog>
-      )}
-      {open === 'edit' && <EditDialog workout={workout} onClose={close} />}
-      {open === 'delete' && (
-        <ConfirmDialog
-          title="Delete this workout?"
-          message="It goes from your journal and reports on every device, with its clips and comments. This cannot be undone."
-          action="Delete"
-          isDestructive
-          onConfirm={onDelete}
-          onClose={close}
-        />
+      {open && (
+        <ModalHost label="Edit or delete">
+          {open === 'menu' && (
+            <Dialog title={workout.title} onClose={close}>
+              <Button
+                variant="outline"
+                icon={Pencil}
+                label="Edit title and notes"
+                onPress={() => setOpen('edit')}
+              />
+              <Button
+                variant="outline"
+                icon={Trash}
+                label="Delete workout"
+                onPress={() => setOpen('delete')}
+              />
+              <Button variant="plain" label="Cancel" onPress={close} />
+            </Dialog>
+          )}
+          {open === 'edit' && <EditDialog workout={workout} onClose={close} />}
+          {open === 'delete' && (
+            <ConfirmDialog
+              title="Delete this workout?"
+              message="It goes from your journal and reports on every device, with its clips and comments. This cannot be undone."
+              action="Delete"
+              isDestructive
+              onConfirm={onDelete}
+              onClose={close}
+            />
+          )}
+        </ModalHost>
       )}
     </>
   );

@@ -7,7 +7,8 @@ import { Stat, StatGrid } from '../ui/stat';
 const KMH_PER_M_PER_S = 3.6;
 
 export function WorkoutFigures({ workout }: { workout: Workout }) {
-  const { duration_s, calories, effort_points, avg_hr, max_hr, distance_m, biometrics } = workout;
+  const { duration_s, calories, effort_points, avg_hr, max_hr, distance_m, route_duration_s, biometrics } =
+    workout;
   return (
     <Card>
       <StatGrid>
@@ -18,19 +19,17 @@ export function WorkoutFigures({ workout }: { workout: Workout }) {
             <Stat label="effort points" value={effort_points} />
             <Stat label="average BPM" value={avg_hr} />
             <Stat label="max BPM" value={max_hr} />
-            <Stat label="of max HR" value={`${percentOfMax(avg_hr, biometrics.max_hr)} %`} />
+            <Stat label="avg intensity" value={`${percentOfMax(avg_hr, biometrics.max_hr)} %`} />
           </>
         )}
         {distance_m !== null && (
           <>
             <Stat label="km" value={formatKilometres(distance_m)} />
-            <Stat label="pace /km" value={formatPace(duration_s, distance_m)} />
-            {avg_hr !== null && (
-              <Stat
-                label="km/h"
-                value={((KMH_PER_M_PER_S * distance_m) / Math.max(1, duration_s)).toFixed(1)}
-              />
-            )}
+            <Stat label="pace /km" value={formatPace(route_duration_s, distance_m)} />
+            <Stat
+              label="km/h"
+              value={((KMH_PER_M_PER_S * distance_m) / Math.max(1, route_duration_s)).toFixed(1)}
+            />
           </>
         )}
       </StatGrid>

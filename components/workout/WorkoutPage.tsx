@@ -10,6 +10,7 @@ import { Column, goBack, Page } from '../shell/Page';
 import { SyncFailureNotice, SyncLabel } from '../sync/SyncMarks';
 import { Card } from '../ui/card';
 import { Loaded, Skeleton } from '../ui/loaded';
+import { Notice } from '../ui/notice';
 import { Text } from '../ui/text';
 import { AttachmentCards } from './AttachmentCards';
 import { BenchmarkCard } from './BenchmarkCard';
@@ -29,7 +30,7 @@ export function WorkoutPage() {
   const isOwn = memberId === undefined;
 
   if (query.data === null && deletion.isIdle && !isFirstSync)
-    return <MissingPage title="This workout is not in your journal" hint="It may have been deleted." />;
+    return <MissingPage title="This workout is not in the journal" hint="It may have been deleted." />;
 
   return (
     <Page
@@ -54,6 +55,9 @@ export function WorkoutPage() {
                 )}
                 <HeartRateCard workout={workout} streams={streams} />
                 {workout.distance_m !== null && <RouteCard streams={streams} isOwn={isOwn} />}
+                {workout.kind === 'gps' && workout.distance_m === null && (
+                  <Notice message="No GPS position was recorded, so there is no route or distance." />
+                )}
                 <AttachmentCards workoutId={id} memberId={memberId} />
                 <BenchmarkCard workout={workout} memberId={memberId} />
               </>

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { unzipSync } from 'fflate';
-import { generateEmail, PASSWORD } from '../support/api';
+import { DEFAULT_PROFILE, generateEmail, PASSWORD } from '../support/api';
 import { test } from '../support/browser';
 import { DAY_MS } from '../support/time';
 import { buildUpload } from '../support/workouts';
@@ -141,4 +141,22 @@ test('deleting the account removes it from the server and the device', async ({ 
   await expect(app.getByRole('heading', 'Sign in')).toBeVisible();
   await expect.poll(() => app.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.id);
   expect(await server.runSql('select from users where id = $1', [user.id])).toEqual([]);
+});
+
+test('saving the profile keeps a field that another device changed meanwhile', async ({ app, user }) => {
+  await openProfileForm(app);
+  await app.fillFields({ Name: 'Alex Edited' });
+  await user.fetchBody('PUT', '/profile', { ...DEFAULT_PROFILE, weight_kg: 72 });
+  await saveProfileForm(app);
+  expect(await user.fetchBody('GET', '/profile')).toMatchObject({ name: 'Alex Edited', weight_kg: 72 });
+});
+
+test('a refreshed profile updates only the untouched fields of the form', async ({ app, user }) => {
+  await app.setControls({ isOffline: true });
+  await openProfileForm(app);
+  await app.fillFields({ Name: 'Alex Edited' });
+  await user.fetchBody('PUT', '/profile', { ...DEFAULT_PROFILE, weight_kg: 72 });
+  await app.setControls({ isOffline: false });
+  await expect(app.getField('Weight (kg)')).toHaveValue('72');
+  await expect(app.getField('Name')).toHaveValue('Alex Edited');
 });

@@ -44,6 +44,16 @@ test("a trainer's comment appears in the member's workout", async ({ openApp }) 
   await expect(memberApp.getGroup('Trainer comments')).toContainText(/Tess Trainer.*Good pacing/);
 });
 
+test("a former member's workouts disappear from the trainer's open list", async ({ openApp }) => {
+  const app = await openApp(trainer, { path: `/members/${member.id}` });
+  await app.selectTab('List');
+  await app.clickButton(/^Intervals/);
+  await member.fetchBody('POST', '/clubs/leave', {});
+  await app.clickButton('Back');
+  await expect(app.getByText('Only its owner and their trainers can see this')).toBeVisible();
+  await expect(app.getButton(/^Intervals/)).toBeHidden();
+});
+
 test('the member list can be searched', async ({ openApp }) => {
   const app = await openApp(trainer, { path: '/club' });
   await app.fillFields({ 'Search members': 'mia' });

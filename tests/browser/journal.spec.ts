@@ -121,6 +121,17 @@ test('the chart shows the reading under the pointer', async ({ openApp, user }) 
   await expect(chart).toContainText('No signal');
 });
 
+test('Escape asks before discarding typed notes', async ({ openApp, user }) => {
+  const [workout] = await uploadWorkouts(user, [{}]);
+  const app = await openApp(user, { path: `/workouts/${workout.id}` });
+  await app.clickButton('Edit or delete');
+  await app.clickButton('Edit title and notes');
+  await app.fillFields({ Notes: 'Heavy legs' });
+  await app.page.keyboard.press('Escape');
+  await app.clickButton('Keep editing');
+  await expect(app.getField('Notes')).toHaveValue('Heavy legs');
+});
+
 test.describe('benchmark', () => {
   let app;
 

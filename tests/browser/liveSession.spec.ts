@@ -76,3 +76,12 @@ test('members keep recording after the trainer ends the session', async ({ openA
   await memberApp.advanceClock(600);
   await expect(memberApp.getByRole('timer')).toHaveText(/^10:/);
 });
+
+test('a demoted trainer loses the class board', async ({ openApp, server }) => {
+  const { club, admin, trainer } = await server.createClub();
+  const session = await startBackdatedSession(server, admin);
+  const app = await openApp(trainer, { path: `/sessions/${session.id}` });
+  await expect(app.getByText('Waiting for the class')).toBeVisible();
+  await admin.fetchBody('PATCH', `/clubs/${club.id}/members/${trainer.id}`, { role: 'member' });
+  await expect(app.getByText('This session is not open to you.')).toBeVisible();
+});
