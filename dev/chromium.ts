@@ -15,6 +15,8 @@ export function chromiumOptions() {
     args: [
       '--disable-background-networking',
       '--disable-gpu',
+      // Each new window would otherwise start a renderer for its address bar.
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
     ],
