@@ -27,21 +27,33 @@ function writeColumns(columns: number[][]): Uint8Array {
   return bytes.subarray(0, offset);
 }
 
-function columnReader(bytes: Uint8Array): () => number[] {
+/** Decodes all zigzag varints in one pass. */
+function decodeVarints(bytes: Uint8Array): Int32Array {
+  const values = new Int32Array(bytes.length);
+  let valueCount = 0;
+  let bits = 0;
+  let shift = 0;
+  for (let offset = 0; offset < bytes.length; offset++) {
+    const byte = bytes[offset]!;
+    bits |= (byte & 0x7f) << shift;
+    shift += 7;
+    if (byte >= 0x80) continue;
+    values[valueCount++] = (bits >>> 1) ^ -(bits & 1);
+    bits = 0;
+    shift = 0;
+  }
+  return values.subarray(0, valueCount);
+}
+
+function createColumnReader(bytes: Uint8Array): () => Int32Array {
+  const values = decodeVarints(bytes);
   let offset = 0;
-  const read = () => {
-    let value = 0;
-    for (let shift = 0; ; shift += 7) {
-      const byte = bytes[offset++];
-      if (byte === undefined) throw new Error('The packed samples are cut short');
-      value |= (byte & 0x7f) << shift;
-      if (byte < 0x80) return (value >>> 1) ^ -(value & 1);
-    }
-  };
-  return () => {
-    const column: number[] = [];
-    let value = 0;
-    for (let left = read(); left > 0; left--) column.push((value += read()));
+  return function readColumn() {
+    const length = values[offset] ?? NaN;
+    const column = values.subarray(offset + 1, offset + 1 + length);
+    if (column.length !== length) throw new Error(`Packed column at offset ${offset} is truncated`);
+    offset += 1 + length;
+    for (let index = 1; index < length; index++) column[index]! += column[index - 1]!;
     return column;
   };
 }
@@ -70,17 +82,21 @@ export function packStreams({ pauses, hr_samples, gps_points }: Streams): Uint8A
 
 export function unpackStreams(packed: Uint8Array): Streams {
   if (packed[0] !== FORMAT) throw new Error(`Unknown format of packed samples: ${packed[0]}`);
-  const next = columnReader(inflateSync(packed.subarray(1)));
-  const [pauseStarts, pauseEnds, sampleTimes, bpms] = [next(), next(), next(), next()];
-  const [fixTimes, lats, lons, accuracies] = [next(), next(), next(), next()];
-  return {
-    pauses: pauseStarts.map((from_ms, i) => ({ from_ms, to_ms: pauseEnds[i]! })),
-    hr_samples: sampleTimes.map((t_ms, i) => ({ t_ms, bpm: bpms[i]! })),
-    gps_points: fixTimes.map((t_ms, i) => ({
+  const readColumn = createColumnReader(inflateSync(packed.subarray(1)));
+  const [pauseStarts, pauseEnds] = [readColumn(), readColumn()];
+  const [sampleTimes, bpms] = [readColumn(), readColumn()];
+  const [fixTimes, lats, lons, accuracies] = [readColumn(), readColumn(), readColumn(), readColumn()];
+
+  const streams: Streams = { pauses: [], hr_samples: [], gps_points: [] };
+  pauseStarts.forEach((from_ms, index) => streams.pauses.push({ from_ms, to_ms: pauseEnds[index]! }));
+  sampleTimes.forEach((t_ms, index) => streams.hr_samples.push({ t_ms, bpm: bpms[index]! }));
+  fixTimes.forEach((t_ms, index) =>
+    streams.gps_points.push({
       t_ms,
-      lat: lats[i]! / STEPS_PER_DEGREE,
-      lon: lons[i]! / STEPS_PER_DEGREE,
-      acc_m: accuracies[i]! / STEPS_PER_METRE,
-    })),
-  };
+      lat: lats[index]! / STEPS_PER_DEGREE,
+      lon: lons[index]! / STEPS_PER_DEGREE,
+      acc_m: accuracies[index]! / STEPS_PER_METRE,
+    }),
+  );
+  return streams;
 }

@@ -1,5 +1,5 @@
 import HeartOff from 'lucide-react-native/icons/heart-off';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import type { Streams, Workout } from '@/core/contracts/workout';
 import { shortenPauses } from '@/core/curve';
@@ -78,9 +78,11 @@ const RecordedRoute = memo(function RecordedRoute({ streams }: { streams: Stream
 });
 
 export function RouteCard({ streams, isOwn }: Pick<Props, 'streams'> & { isOwn: boolean }) {
+  // The route is computed in a later render, so that a long one does not delay the chart above it.
+  const data = useDeferredValue(streams.data);
   return (
     <Card title="Route">
-      <Loaded query={streams} skeletonHeight={220}>
+      <Loaded query={{ data, error: streams.error, refetch: streams.refetch }} skeletonHeight={220}>
         {(loaded) => <RecordedRoute streams={loaded} />}
       </Loaded>
       {!isOwn && (

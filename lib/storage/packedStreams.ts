@@ -15,10 +15,13 @@ export const packedTextSchema = z.string().transform((text, context): Streams =>
   }
 });
 
+/** Uses `concat`, which is many times faster than `flatMap` on long arrays. */
+const concatArrays = <Item>(arrays: Item[][]) => ([] as Item[]).concat(...arrays);
+
 export function joinStreams(parts: readonly Streams[]): Streams {
   return {
-    pauses: parts.flatMap((part) => part.pauses),
-    hr_samples: parts.flatMap((part) => part.hr_samples),
-    gps_points: parts.flatMap((part) => part.gps_points),
+    pauses: concatArrays(parts.map((part) => part.pauses)),
+    hr_samples: concatArrays(parts.map((part) => part.hr_samples)),
+    gps_points: concatArrays(parts.map((part) => part.gps_points)),
   };
 }
