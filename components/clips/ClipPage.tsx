@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { Workout } from '@/core/contracts/workout';
 import { useAttachments, useClipUri, type ListedClip } from '@/lib/hooks/useAttachments';
-import { useStreams, useWorkoutById, type Whose } from '@/lib/hooks/useJournal';
+import { useHeartCurve, useWorkoutById, type Whose } from '@/lib/hooks/useJournal';
 import { useServices, useSignedIn } from '@/lib/hooks/useServices';
 import { useProgress } from '@/lib/hooks/useSync';
 import { Column, goBack, Page } from '../shell/Page';
@@ -62,7 +62,7 @@ function OwnClipActions({ clip, plainUri }: { clip: ListedClip; plainUri: string
 
 function Playback({ clip, workout, memberId }: Whose & { clip: ListedClip; workout: Workout }) {
   const uri = useClipUri(clip);
-  const curve = useStreams(workout.id, memberId).data;
+  const curve = useHeartCurve(workout.id, memberId).data;
   if (!uri) return <Skeleton height={400} />;
   return (
     <>

@@ -5,7 +5,7 @@ import type { Workout } from '@/core/contracts/workout';
 import { shortenPauses } from '@/core/curve';
 import { formatChange, formatClock, formatKilometres } from '@/core/format';
 import { elapsedMsOf, workoutDate } from '@/core/time';
-import { usePreviousOfKind, useStreams, type Whose } from '@/lib/hooks/useJournal';
+import { usePreviousOfKind, useHeartCurve, type Whose } from '@/lib/hooks/useJournal';
 import { useToday } from '@/lib/hooks/useServices';
 import { HeartRateChart } from '../charts/HeartRateChart';
 import { InlineButton } from '../ui/button';
@@ -28,8 +28,8 @@ const FIGURES: { label: string; read(workout: Workout): number | null; format?(s
 type Pair = Whose & { workout: Workout; benchmark: Workout };
 
 function BothCurves({ workout, benchmark, memberId }: Pair) {
-  const curve = useStreams(workout.id, memberId).data;
-  const other = useStreams(benchmark.id, memberId);
+  const curve = useHeartCurve(workout.id, memberId).data;
+  const other = useHeartCurve(benchmark.id, memberId);
 
   if (!curve) return null;
   return (

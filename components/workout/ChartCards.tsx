@@ -1,12 +1,13 @@
 import HeartOff from 'lucide-react-native/icons/heart-off';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Streams, Workout } from '@/core/contracts/workout';
-import { shortenPauses } from '@/core/curve';
+import { shortenPauses, type HeartCurve } from '@/core/curve';
 import { formatClock } from '@/core/format';
 import { routeLines, routeOf } from '@/core/route';
 import { elapsedMsOf, SECOND_MS } from '@/core/time';
 import type { Loadable } from '@/lib/hooks/queries';
+import { useRouteStreams, type Whose } from '@/lib/hooks/useJournal';
 import { HeartRateChart } from '../charts/HeartRateChart';
 import { RouteMap } from '../charts/RouteMap';
 import { ZoneTable } from '../charts/ZoneTimes';
@@ -20,27 +21,27 @@ const MAX_PAUSE_SHARE = 0.1;
 
 interface Props {
   workout: Workout;
-  streams: Loadable<Streams>;
+  curveQuery: Loadable<HeartCurve>;
 }
 
 const RecordedCurve = memo(function RecordedCurve({
   workout,
-  streams,
+  curve,
 }: {
   workout: Workout;
-  streams: Streams;
+  curve: HeartCurve;
 }) {
   const maxPauseMs = MAX_PAUSE_SHARE * workout.duration_s * SECOND_MS;
   return (
     <HeartRateChart
       label={`Heart-rate chart: average ${workout.avg_hr}, highest ${workout.max_hr}`}
-      curve={shortenPauses(streams, elapsedMsOf(workout), maxPauseMs)}
+      curve={shortenPauses(curve, elapsedMsOf(workout), maxPauseMs)}
       maxHr={workout.biometrics.max_hr}
     />
   );
 });
 
-export function HeartRateCard({ workout, streams }: Props) {
+export function HeartRateCard({ workout, curveQuery }: Props) {
   if (workout.avg_hr === null) {
     return (
       <Card>
@@ -64,8 +65,8 @@ export function HeartRateCard({ workout, streams }: Props) {
   );
   return (
     <Card title="Heart rate" aside={pauseKey}>
-      <Loaded query={streams} skeletonHeight={180}>
-        {(curve) => <RecordedCurve workout={workout} streams={curve} />}
+      <Loaded query={curveQuery} skeletonHeight={180}>
+        {(curve) => <RecordedCurve workout={workout} curve={curve} />}
       </Loaded>
       <ZoneTable zone_s={workout.zone_s} />
     </Card>
@@ -77,15 +78,14 @@ const RecordedRoute = memo(function RecordedRoute({ streams }: { streams: Stream
   return lines.length > 0 && <RouteMap lines={lines} height={220} />;
 });
 
-export function RouteCard({ streams, isOwn }: Pick<Props, 'streams'> & { isOwn: boolean }) {
-  // The route is computed in a later render, so that a long one does not delay the chart above it.
-  const data = useDeferredValue(streams.data);
+export function RouteCard({ workoutId, memberId }: Whose & { workoutId: string }) {
+  const streamsQuery = useRouteStreams(workoutId, memberId);
   return (
     <Card title="Route">
-      <Loaded query={{ data, error: streams.error, refetch: streams.refetch }} skeletonHeight={220}>
+      <Loaded query={streamsQuery} skeletonHeight={220}>
         {(loaded) => <RecordedRoute streams={loaded} />}
       </Loaded>
-      {!isOwn && (
+      {memberId !== undefined && (
         <Text variant="caption" tone="subtle">
           The 200 m around the start and the end stay private.
         </Text>

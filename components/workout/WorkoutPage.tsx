@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
-import { useStreams, useWorkoutById } from '@/lib/hooks/useJournal';
+import { useHeartCurve, useWorkoutById } from '@/lib/hooks/useJournal';
 import { useSignedIn } from '@/lib/hooks/useServices';
 import { useIsFirstSync, useWorkoutProgress } from '@/lib/hooks/useSync';
 import { WorkoutByline } from '../journal/WorkoutByline';
@@ -23,7 +23,7 @@ export function WorkoutPage() {
   const { id, memberId } = useLocalSearchParams<{ id: string; memberId?: string }>();
   const { journal } = useSignedIn().data;
   const query = useWorkoutById(id, memberId);
-  const streams = useStreams(id, memberId);
+  const curveQuery = useHeartCurve(id, memberId);
   const progress = useWorkoutProgress(id);
   const isFirstSync = useIsFirstSync();
   const deletion = useMutation({ mutationFn: () => journal.remove(id), onSuccess: goBack });
@@ -53,8 +53,8 @@ export function WorkoutPage() {
                     <Text selectable>{workout.notes}</Text>
                   </Card>
                 )}
-                <HeartRateCard workout={workout} streams={streams} />
-                {workout.distance_m !== null && <RouteCard streams={streams} isOwn={isOwn} />}
+                <HeartRateCard workout={workout} curveQuery={curveQuery} />
+                {workout.distance_m !== null && <RouteCard workoutId={id} memberId={memberId} />}
                 {workout.kind === 'gps' && workout.distance_m === null && (
                   <Notice message="No GPS position was recorded, so there is no route or distance." />
                 )}

@@ -1,17 +1,19 @@
 import {
   keepPreviousData,
+  queryOptions,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
   type RefetchOptions,
 } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { selectBenchmark } from '@/core/activity';
 import type { DateRange } from '@/core/calendar';
 import type { Workout } from '@/core/contracts/workout';
+import type { HeartCurve } from '@/core/curve';
 import { searchFor } from '@/core/search';
 import { workoutDate, type LocalDate } from '@/core/time';
-import { findWorkouts, readWeeks } from '../journal/source';
+import { findWorkouts, readWeeks, type WorkoutSource } from '../journal/source';
 import { DEVICE, SERVER, useRefetchOnFocus } from './queries';
 import { usePreference, useSignedIn } from './useServices';
 
@@ -101,12 +103,29 @@ export function useWorkoutById(id: string, memberId?: string) {
   return useQuery({ queryKey: [...key, 'workout', id], queryFn: () => source.summary(id) });
 }
 
-/** Samples never change, so only a read that failed is ever made again. */
-export function useStreams(id: string, memberId?: string) {
-  const { source } = useSource(memberId);
-  return useQuery({
+/** Samples are immutable, so only a query that failed is refetched. */
+const getSampleStaleTime = (query: { state: { data: unknown } }) => (query.state.data ? 'static' : 0);
+
+const buildStreamsQuery = (source: WorkoutSource, id: string) =>
+  queryOptions({
     queryKey: [SERVER, 'streams', id],
     queryFn: () => source.streams(id),
-    staleTime: (query) => (query.state.data ? 'static' : 0),
+    staleTime: getSampleStaleTime,
   });
+
+export function useHeartCurve(id: string, memberId?: string) {
+  const { source } = useSource(memberId);
+  return useQuery({
+    queryKey: [SERVER, 'curve', id],
+    queryFn: async ({ client }): Promise<HeartCurve> =>
+      (await source.readStoredCurve?.(id)) ?? client.fetchQuery(buildStreamsQuery(source, id)),
+    staleTime: getSampleStaleTime,
+  });
+}
+
+/** Starts loading after the heart-rate chart has rendered, because decoding a long route would delay it. */
+export function useRouteStreams(id: string, memberId?: string) {
+  const { source } = useSource(memberId);
+  const enabled = useDeferredValue(useHeartCurve(id, memberId).isFetched, false);
+  return useQuery({ ...buildStreamsQuery(source, id), enabled });
 }

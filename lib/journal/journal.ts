@@ -49,6 +49,8 @@ export function createJournal(replica: Replica, outbox: Outbox, call: ApiCall, s
 
     summary: async (id) => (await read([id], await outbox.items()))[0] ?? null,
 
+    readStoredCurve: replica.samples.readCurve,
+
     async streams(id) {
       const isUnsynced = (await outbox.items()).some((item) => item.id === id);
       const kept = await replica.samples.read(id);

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import type { Streams } from '@/core/contracts/workout';
+import type { HeartCurve } from '@/core/curve';
+import { NO_STREAMS } from '@/core/workout';
 import type { Clock } from '../devices/clock';
 import { joinStreams, packedTextSchema, toPackedText } from '../storage/packedStreams';
 import { numberedKeys, type Records } from '../storage/records';
@@ -9,7 +11,10 @@ const SAMPLES_PER_CHUNK = 4000;
 /** Leaves most of a browser's 5 million characters to summaries and unsynced work. */
 const CACHE_CHARS = 1_000_000;
 
-const chunkSchema = z.object({ of: z.number(), streams: packedTextSchema });
+// Heart rate and GPS are packed separately, so that a chart does not wait for the larger route to be decoded.
+const curveChunkSchema = z.object({ of: z.number(), curve: packedTextSchema });
+const chunkSchema = curveChunkSchema.extend({ route: packedTextSchema });
+const encodedChunkSchema = z.object({ curve: z.string(), route: z.string() });
 const markSchema = z.object({ chars: z.number(), keptAtMs: z.number() });
 
 function toChunks({ pauses, hr_samples, gps_points }: Streams) {
@@ -20,22 +25,27 @@ function toChunks({ pauses, hr_samples, gps_points }: Streams) {
 
     return {
       of,
-      streams: toPackedText({
-        pauses: index === 0 ? pauses : [],
-        hr_samples: part(hr_samples),
-        gps_points: part(gps_points),
-      }),
+      curve: toPackedText({ ...NO_STREAMS, pauses: index === 0 ? pauses : [], hr_samples: part(hr_samples) }),
+      route: toPackedText({ ...NO_STREAMS, gps_points: part(gps_points) }),
     };
   });
 }
 
-const charsIn = (chunks: ({ streams: string } | undefined)[]) =>
-  chunks.reduce((sum, chunk) => sum + (chunk?.streams.length ?? 0), 0);
+const countChunkChars = (chunks: z.infer<typeof encodedChunkSchema>[]) =>
+  chunks.reduce((sum, chunk) => sum + chunk.curve.length + chunk.route.length, 0);
+
+const hasAllChunks = (chunks: { of: number }[]) => chunks.length === chunks[0]?.of;
 
 /** Workouts' samples, packed and in chunks. Only those with a mark, which means synced, are ever evicted. */
 export function createSampleShelf(account: Records, clock: Clock) {
   const samples = account.within('samples');
   const marks = account.within('evictable');
+
+  async function readChunks<Schema extends z.ZodType>(id: string, schema: Schema) {
+    const records = samples.within(id);
+    const chunks = await records.readMany(numberedKeys(await records.keys()), schema);
+    return chunks.filter((chunk) => chunk !== undefined);
+  }
 
   async function remove(ids: readonly string[]): Promise<void> {
     if (ids.length === 0) return;
@@ -71,16 +81,15 @@ export function createSampleShelf(account: Records, clock: Clock) {
     },
 
     async markSynced(id: string): Promise<void> {
-      const own = samples.within(id);
-      const chunks = await own.readMany(await own.keys(), z.object({ streams: z.string() }));
-      await markEvictable(id, charsIn(chunks)).catch(() => remove([id]));
+      const chunks = await readChunks(id, encodedChunkSchema);
+      await markEvictable(id, countChunkChars(chunks)).catch(() => remove([id]));
     },
 
     /** Keeps what was fetched, if there is room for it. */
     async cache(id: string, streams: Streams): Promise<void> {
       const chunks = toChunks(streams);
       try {
-        await markEvictable(id, charsIn(chunks));
+        await markEvictable(id, countChunkChars(chunks));
         for (const [index, chunk] of chunks.entries()) await samples.writeIfRoom(`${id}/${index}`, chunk);
       } catch {
         await remove([id]);
@@ -89,13 +98,17 @@ export function createSampleShelf(account: Records, clock: Clock) {
 
     /** All chunks that can be read, and whether those are all. */
     async read(id: string): Promise<{ streams: Streams; isWhole: boolean }> {
-      const own = samples.within(id);
-      const keys = numberedKeys(await own.keys());
-      const chunks = (await own.readMany(keys, chunkSchema)).filter((chunk) => chunk !== undefined);
+      const chunks = await readChunks(id, chunkSchema);
       return {
-        streams: joinStreams(chunks.map((chunk) => chunk.streams)),
-        isWhole: chunks.length === chunks[0]?.of,
+        streams: joinStreams(chunks.flatMap((chunk) => [chunk.curve, chunk.route])),
+        isWhole: hasAllChunks(chunks),
       };
+    },
+
+    /** Returns null unless every chunk is stored and valid. */
+    async readCurve(id: string): Promise<HeartCurve | null> {
+      const chunks = await readChunks(id, curveChunkSchema);
+      return hasAllChunks(chunks) ? joinStreams(chunks.map((chunk) => chunk.curve)) : null;
     },
 
     async evictOne(): Promise<boolean> {

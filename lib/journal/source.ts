@@ -1,6 +1,7 @@
 import { shiftDays, weekOf, type DateRange, type WeekStart } from '@/core/calendar';
 import { ROUTES } from '@/core/contracts/routes';
 import type { Streams, Workout } from '@/core/contracts/workout';
+import type { HeartCurve } from '@/core/curve';
 import { Refusal } from '@/core/refusal';
 import { MINUTE_MS, workoutDate, type LocalDate } from '@/core/time';
 import type { ApiCall } from '../api/client';
@@ -12,6 +13,8 @@ export interface WorkoutSource {
   /** Null when it does not exist, or no longer does. */
   summary(id: string): Promise<Workout | null>;
   streams(id: string): Promise<Streams>;
+  /** Reads the heart rate alone, if the device has it. */
+  readStoredCurve?(id: string): Promise<HeartCurve | null>;
 }
 
 export const fetchDetail = (call: ApiCall, id: string) =>
