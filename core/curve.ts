@@ -18,6 +18,16 @@ export function readingAt({ pauses, hr_samples }: HeartCurve, t_ms: number): num
   return sample && t_ms < holdEnd(sample, pauses) ? sample.bpm : null;
 }
 
+function hasGapLongerThan(
+  gapMs: number,
+  sample: HrSample,
+  next: HrSample,
+  pauses: readonly Pause[],
+): boolean {
+  // The first comparison avoids searching `pauses` for almost every sample.
+  return next.t_ms - sample.t_ms > gapMs && next.t_ms - holdEnd(sample, pauses) > gapMs;
+}
+
 /**
  * The curve as unbroken lines, for a chart in which `stepMs` is too short to see. Of each step it
  * keeps the lowest and the highest reading, so no peak is lost, and each line keeps its ends.
@@ -35,7 +45,7 @@ export function thinCurve({ pauses, hr_samples }: HeartCurve, stepMs: number): H
     if (!high || sample.bpm > high.bpm) high = sample;
 
     const next = hr_samples[index + 1];
-    const endsLine = !next || next.t_ms - holdEnd(sample, pauses) > stepMs / 2;
+    const endsLine = !next || hasGapLongerThan(stepMs / 2, sample, next, pauses);
     if (!endsLine && Math.floor(next.t_ms / stepMs) === Math.floor(sample.t_ms / stepMs)) return;
     (low.t_ms < high.t_ms ? [low, high] : [high, low]).forEach(keep);
     low = high = undefined;
