@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 /** A drawing as wide as its place, and one picture to a screen reader. */
@@ -12,8 +12,13 @@ export function Measured({
   children(width: number): ReactNode;
 }) {
   const [width, setWidth] = useState(0);
+  const viewRef = useRef<View>(null);
+  // `onLayout` fires a frame later, so the first width is read synchronously.
+  useLayoutEffect(() => setWidth(viewRef.current?.offsetWidth ?? 0), []);
+
   return (
     <View
+      ref={viewRef}
       accessible
       role="img"
       aria-label={label}

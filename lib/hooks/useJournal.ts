@@ -6,7 +6,7 @@ import {
   useQueryClient,
   type RefetchOptions,
 } from '@tanstack/react-query';
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { selectBenchmark } from '@/core/activity';
 import type { DateRange } from '@/core/calendar';
 import type { Workout } from '@/core/contracts/workout';
@@ -123,9 +123,15 @@ export function useHeartCurve(id: string, memberId?: string) {
   });
 }
 
-/** Starts loading after the heart-rate chart has rendered, because decoding a long route would delay it. */
+/** Starts loading one frame after the heart-rate chart, because decoding a long route would delay it. */
 export function useRouteStreams(id: string, memberId?: string) {
   const { source } = useSource(memberId);
-  const enabled = useDeferredValue(useHeartCurve(id, memberId).isFetched, false);
+  const isCurveFetched = useHeartCurve(id, memberId).isFetched;
+  const [enabled, setEnabled] = useState(false);
+  useEffect(() => {
+    if (!isCurveFetched) return;
+    const frameId = requestAnimationFrame(() => setEnabled(true));
+    return () => cancelAnimationFrame(frameId);
+  }, [isCurveFetched]);
   return useQuery({ ...buildStreamsQuery(source, id), enabled });
 }
