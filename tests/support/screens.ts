@@ -99,8 +99,8 @@ export const SCREENS = [
     user: 'member',
     readyText: 'Ada Admin',
     async navigate(app, data) {
-      await sendTicks(data);
       await runLiveWorkout(app, /Morning spin/);
+      await sendTicks(data);
     },
   },
   {
