@@ -13,7 +13,7 @@ export type Outbox = ReturnType<typeof createOutbox>;
 /** What waits for the server. Each item is a record of its own, so tabs never overwrite each other. */
 export function createOutbox(records: Records, store: SyncStore, clipFiles: ClipFiles) {
   const added = createSignal();
-  let corruptIds: string[] = [];
+  let corruptIds = new Set<string>();
   const waiting = () => store.getState().waiting;
   let turn: Promise<unknown> = Promise.resolve();
 
@@ -28,7 +28,7 @@ export function createOutbox(records: Records, store: SyncStore, clipFiles: Clip
     inTurn(async () => {
       const ids = await records.keys();
       const items = await records.readMany(ids, outboxItemSchema);
-      corruptIds = ids.filter((_, index) => items[index] === undefined);
+      corruptIds = new Set(ids.filter((_, index) => items[index] === undefined));
       store.setState({
         waiting: items.filter((item) => item !== undefined).sort((a, b) => a.order - b.order),
       });
@@ -43,11 +43,11 @@ export function createOutbox(records: Records, store: SyncStore, clipFiles: Clip
   return {
     items,
     onAdd: added.listen,
-    getCorruptIds: () => corruptIds,
+    getCorruptIds: (): ReadonlySet<string> => corruptIds,
 
     async removeCorruptItem(id: string): Promise<void> {
       await records.remove([id]);
-      corruptIds = corruptIds.filter((corruptId) => corruptId !== id);
+      corruptIds.delete(id);
     },
 
     reload(): Promise<void> {
@@ -60,6 +60,7 @@ export function createOutbox(records: Records, store: SyncStore, clipFiles: Clip
       await inTurn(async () => {
         const item = { ...unplaced, order: (waiting().at(-1)?.order ?? 0) + 1 };
         await records.write(item.id, item);
+        corruptIds.delete(item.id);
         store.setState({ waiting: [...waiting(), item] });
       });
       added.emit();

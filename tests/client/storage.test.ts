@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { DAY_MS } from '@/core/time';
 import { generateUpload, RUN } from '@/dev/demo/workouts';
 import { seededRandom } from '@/dev/random';
-import { test } from '../support/clientSuite';
+import { stubResponse, test } from '../support/clientSuite';
 import { test as testWithServer } from '../support/serverSuite';
 import { flushPromises, TestDevice } from '../support/TestDevice';
 import { buildUpload, DEFAULT_BIOMETRICS } from '../support/workouts';
@@ -131,4 +131,16 @@ test('streams that span several chunks are read back unchanged', async ({ device
   const upload = buildUpload({ durationS: 9000, pauses: [{ from_ms: 100, to_ms: 900 }] });
   await device.saveWorkout(upload);
   expect(upload).toMatchObject(await device.accountData.journal.streams(upload.id));
+});
+
+test('a workout saved again over its corrupt outbox item is kept until it uploads', async ({ device }) => {
+  const upload = buildUpload();
+  await device.setOnline(false);
+  await device.saveWorkout(upload);
+  device.storageRows.set(device.findStorageKeys(`outbox/${upload.id}`)[0], 'corrupt');
+  await device.launch();
+  await device.saveWorkout(upload);
+  stubResponse(device, (request) => request.url === '/workouts', 503, {});
+  await device.setOnline(true);
+  expect(await device.listWorkouts()).toMatchObject([{ id: upload.id }]);
 });
