@@ -78,7 +78,7 @@ export function StackedBars({
               maxFontSizeMultiplier={1.15}
               className={classes('text-[11px] leading-[16px]', isCurrent && 'font-semibold')}
             >
-              {label}{' '}
+              {label}
             </Text>
             {showsCalories && <ValueLabel value={report.calories} />}
           </Frame>

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { formatDate, formatWeek, shiftDays, weekOf, weeksCovering, type DateRange } from '@/core/calendar';
 import type { Workout } from '@/core/contracts/workout';
 import { formatSpan } from '@/core/format';
 import { describeReport, getSecondsWithoutHr, reportsFor } from '@/core/reports';
 import { useWorkoutsIn, type Whose } from '@/lib/hooks/useJournal';
 import { usePreference, useToday } from '@/lib/hooks/useServices';
+import { LegendItem } from '../charts/LegendItem';
 import { StackedBars } from '../charts/StackedBars';
 import { ZoneTable } from '../charts/ZoneTimes';
 import { PeriodStepper } from '../journal/PeriodStepper';
@@ -60,12 +60,10 @@ function WeekReport({ weeks, workouts, onStepBack }: Props) {
         <DayBars isDetailed week={report} workouts={workouts} />
         <ZoneTable zone_s={report.zone_s} />
         {secondsWithoutHr >= 60 && (
-          <View className="flex-row items-center gap-1.5">
-            <View className="h-3 w-3 rounded-sm bg-border" />
-            <Text variant="caption" tone="subtle">
-              {formatSpan(secondsWithoutHr)} without heart rate
-            </Text>
-          </View>
+          <LegendItem
+            label={`${formatSpan(secondsWithoutHr)} without heart rate`}
+            swatchClassName="bg-border"
+          />
         )}
       </Card>
       <Card title="Against the week before">

@@ -8,6 +8,7 @@ import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Club } from '@/core/contracts/club';
 import { useClub } from '@/lib/hooks/useClub';
 import { useOwnProfile } from '@/lib/hooks/useServices';
 import { SignOutDialog } from '../account/SignOutButton';
@@ -24,10 +25,15 @@ const LINKS = [
   { href: '/privacy', title: 'Privacy', icon: Shield },
 ];
 
-function MenuDrawer({ onSignOut, onClose }: { onSignOut(): void; onClose(): void }) {
+interface MenuDrawerProps {
+  club: Club | undefined;
+  onSignOut(): void;
+  onClose(): void;
+}
+
+function MenuDrawer({ club, onSignOut, onClose }: MenuDrawerProps) {
   const { top, bottom } = useSafeAreaInsets();
   const profile = useOwnProfile();
-  const club = useClub().data;
 
   function openLink(href: string): void {
     onClose();
@@ -82,7 +88,9 @@ export function Menu() {
       </Pressable>
       {view && (
         <ModalHost label="Menu">
-          {view === 'drawer' && <MenuDrawer onSignOut={() => setView('signOut')} onClose={closeMenu} />}
+          {view === 'drawer' && (
+            <MenuDrawer club={club} onSignOut={() => setView('signOut')} onClose={closeMenu} />
+          )}
           {view === 'signOut' && <SignOutDialog onClose={closeMenu} />}
         </ModalHost>
       )}

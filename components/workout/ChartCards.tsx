@@ -1,6 +1,5 @@
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import { memo } from 'react';
-import { View } from 'react-native';
 import type { Streams, Workout } from '@/core/contracts/workout';
 import { shortenPauses, type HeartCurve } from '@/core/curve';
 import { formatClock } from '@/core/format';
@@ -9,6 +8,7 @@ import { elapsedMsOf, SECOND_MS } from '@/core/time';
 import type { Loadable } from '@/lib/hooks/queries';
 import { useRouteStreams, type Whose } from '@/lib/hooks/useJournal';
 import { HeartRateChart } from '../charts/HeartRateChart';
+import { LegendItem } from '../charts/LegendItem';
 import { RouteMap } from '../charts/RouteMap';
 import { ZoneTable } from '../charts/ZoneTimes';
 import { Card } from '../ui/card';
@@ -56,12 +56,7 @@ export function HeartRateCard({ workout, curveQuery }: Props) {
   const spanMs = elapsedMsOf(workout);
   const pausedSeconds = Math.round(spanMs / SECOND_MS) - workout.duration_s;
   const pauseKey = pausedSeconds > 0 && (
-    <View className="flex-row items-center gap-1.5">
-      <View className="h-3 w-3 rounded-sm bg-accent/20" />
-      <Text variant="caption" tone="subtle">
-        Paused {formatClock(pausedSeconds)}
-      </Text>
-    </View>
+    <LegendItem label={`Paused ${formatClock(pausedSeconds)}`} swatchClassName="bg-accent/20" />
   );
   return (
     <Card title="Heart rate" aside={pauseKey}>

@@ -104,9 +104,10 @@ export function createRecorder({
   const undecided = () => advanceRecording() ?? (phase() === 'suspended' ? recording : null);
 
   async function continueRecording(current: Recording): Promise<void> {
-    if (current.timeAt(clock.now()) >= LIMITS.workoutMs) return endAtTimeLimit(current);
+    const nowMs = clock.now();
+    if (current.timeAt(nowMs) >= LIMITS.workoutMs) return endAtTimeLimit(current);
+    current.advanceTo(nowMs);
     publishState({ phase: current.position.pausedAtMs === null ? 'recording' : 'paused', question: null });
-    if (advanceRecording()) publishState();
     return save(current);
   }
 

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { unzipSync } from 'fflate';
+import { DAY_MS } from '@/core/time';
 import { DEFAULT_PROFILE, generateEmail, PASSWORD } from '../support/api';
 import { test } from '../support/browser';
-import { DAY_MS } from '../support/time';
 import { buildUpload } from '../support/workouts';
 
 function getBirthDateForAge(age) {

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { DAY_MS } from '@/core/time';
 import { test } from '../support/browser';
-import { DAY_MS, formatRelativeDate } from '../support/time';
+import { formatRelativeDate } from '../support/time';
 import { buildFitnessTest } from '../support/workouts';
 
 async function startFitnessTest(app, bpm) {

@@ -1,5 +1,4 @@
-const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS } from '@/core/time';
 
 // Browser tests run in a time zone where it is about noon, so that no test crosses midnight.
 const UTC_OFFSET_HOURS = 12 - new Date().getUTCHours();
